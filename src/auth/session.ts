@@ -1,0 +1,134 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { startAlertCentre } from '../alerts/alertCentre';
+import { startBackgroundDelivery } from '../alerts/backgroundDelivery';
+import { ownAgentFeed } from '../api/agents';
+import type { Backend, Remote } from '../api/backend';
+import type { Feed } from '../api/feed';
+import { teamFeed, workspaceFeed } from '../api/workspaces';
+import { isEngaged } from '../calls/call';
+import { startCalls } from '../calls/startCalls';
+import type { Agent } from '../domain/agent';
+import { teamSchema, type Workspace } from '../domain/workspace';
+import { createStore, stopAll } from '../lib/store';
+import { createSoundOwner } from '../media/soundOwner';
+import type { Device } from '../native/device';
+import type { PermissionGate } from '../native/permissionGate';
+import { workTable } from '../storage/jsonTables';
+import { openLocal } from '../storage/local';
+import type { SessionContext } from '../sync/context';
+import { followDocument } from '../sync/followDocument';
+import { openHighWaterMarks } from '../sync/highWaterMarks';
+import { createLiveData } from '../sync/liveData';
+import { createMediaCache } from '../sync/mediaCache';
+import type { Network } from '../sync/network';
+import { startOfflineCopy } from '../sync/offlineCopy';
+import { followPreferences } from '../sync/preferences';
+import { startPresence } from '../sync/presence';
+import { openReplies } from '../sync/replies';
+import { createServerClock } from '../sync/serverClock';
+import { createSources } from '../sync/sources';
+import { uploadReply } from '../sync/uploadReply';
+import { performWrite } from '../sync/write';
+import { openWriteQueue } from '../sync/writeQueue';
+
+export type Identity = { agent: Agent; workspace: Workspace };
+
+/** What outlives any one agent's session. */
+export type Foundation = {
+  backend: Backend;
+  device: Device;
+  network: Network;
+  permissions: PermissionGate;
+  queries: QueryClient;
+};
+
+/** The agent without the fields that change on every heartbeat. */
+function profileFeed(remote: Remote, initial: Agent, onRemoved: () => void): Feed<Agent> {
+  const { status, chosenStatus, statusUpdatedAt } = initial;
+  return (emit, fail) =>
+    ownAgentFeed(remote)(
+      (agent) => (agent?.active ? emit({ ...agent, status, chosenStatus, statusUpdatedAt }) : onRemoved()),
+      fail,
+    );
+}
+
+/** Starts everything that works for a signed-in agent. It waits only for the phone's own storage. */
+export async function startSession(foundation: Foundation, identity: Identity, onRemoved: () => void) {
+  const { backend, device, network, permissions, queries } = foundation;
+  const agentId = identity.agent.id;
+  const remote: Remote = { db: backend.db, call: backend.call, agentId, workspaceId: identity.workspace.id };
+  const local = await openLocal(agentId);
+  const [agent, workspace, team] = await Promise.all([
+    followDocument(local, 'agent', profileFeed(remote, identity.agent, onRemoved), identity.agent),
+    followDocument(local, 'workspace', workspaceFeed(remote), identity.workspace),
+    followDocument(local, 'team', teamFeed(remote), teamSchema.parse({})),
+  ]);
+  const context: SessionContext = {
+    remote,
+    local,
+    device,
+    network,
+    clock: createServerClock(),
+    agent,
+    workspace,
+    team,
+  };
+
+  const onCall = createStore(false);
+  const hasCalls = createStore(false);
+  const media = createMediaCache(context);
+  const [writes, replies, presence, readMarks] = await Promise.all([
+    openWriteQueue(workTable(local.db, 'writes'), network, async (write) => {
+      // With a lapsed sign-in the server would refuse it for good. It has to wait for the next one instead.
+      await backend.auth.authStateReady();
+      if (backend.auth.currentUser?.uid !== agentId) throw new Error('Not signed in');
+      await performWrite(context, write);
+    }),
+    openReplies({
+      table: workTable(local.db, 'unsent_replies'),
+      online: network.online,
+      keepMedia: (reply, bytes) => media.keep({ ...reply, ...reply.content }, bytes),
+      upload: (reply, deadline) => uploadReply(context, media, reply, deadline),
+    }),
+    startPresence(context, onCall),
+    openHighWaterMarks(local, 'readMarks'),
+  ]);
+  const preferences = await followPreferences(context, writes);
+  const chosenStatus = presence.chosen;
+
+  const sound = createSoundOwner(hasCalls);
+  const calls = await startCalls(context, {
+    writes,
+    permissions,
+    preferences,
+    chosenStatus,
+    onCalls(all) {
+      hasCalls.set(all.length > 0);
+      onCall.set(all.some(isEngaged));
+    },
+  });
+
+  const copy = startOfflineCopy(context);
+  const live = createLiveData(queries, network.online);
+  const sources = createSources(context, copy);
+  const { phone } = calls;
+  const alerts = await startAlertCentre(context, { live, sources, phone, readMarks, preferences, chosenStatus });
+  const backgroundDelivery = startBackgroundDelivery(context, hasCalls);
+  writes.replay();
+
+  const parts = { calls, alerts, backgroundDelivery, live, preferences, presence, writes };
+  return {
+    ...context,
+    ...parts,
+    sources,
+    replies,
+    media,
+    sound,
+    readMarks,
+    stop: stopAll(
+      copy.onThread(replies.confirm),
+      ...[...Object.values(parts), copy, team, workspace, agent].map(({ stop }) => stop),
+    ),
+  };
+}
+export type Session = Awaited<ReturnType<typeof startSession>>;

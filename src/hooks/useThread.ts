@@ -1,0 +1,67 @@
+import { useMemo } from 'react';
+import type { Conversation } from '../domain/conversation';
+import { phoneOfHandle } from '../domain/handle';
+import { authoredMessage, type Message, type MessageContent } from '../domain/message';
+import { buildThread } from '../domain/thread';
+import { useSession } from '../providers/services';
+import { pendingOf } from '../sync/writeQueue';
+import { useWorkspace } from './useAccount';
+import { useLiveRows } from './useLive';
+import { useObservable } from './useObservable';
+import { useSubmit } from './useWrites';
+
+/** Replies and notes that are still on the phone. */
+function useLocalMessages(conversationId: string): Message[] {
+  const { replies, writes, remote, clock } = useSession();
+  const unsent = useObservable(replies.unsent);
+  const queue = useObservable(writes.entries);
+
+  return useMemo(() => {
+    const toMessage = (id: string, content: MessageContent, writtenAt: number): Message => ({
+      attempt: 1,
+      ...authoredMessage(conversationId, id, remote.agentId, content),
+      id,
+      sentAt: clock.fromPhoneTime(writtenAt),
+    });
+    const isHere = (item: { conversationId: string }) => item.conversationId === conversationId;
+    return [
+      ...unsent.filter(isHere).map(({ id, content, writtenAt, delivery, failureReason }) => ({
+        ...toMessage(id, content, writtenAt),
+        delivery,
+        failureReason,
+      })),
+      ...pendingOf(queue, 'note')
+        .filter(isHere)
+        .map(({ id, text, writtenAt }) => toMessage(id, { kind: 'note', text }, writtenAt)),
+    ].sort((a, b) => a.sentAt - b.sentAt);
+  }, [unsent, queue, conversationId, remote, clock]);
+}
+
+export function useThread(conversation: Conversation) {
+  const { sources } = useSession();
+  const { id, contactId } = conversation;
+  const number = phoneOfHandle(conversation, useWorkspace().defaultCountry);
+  const { rows, hasMore, status, more, retry } = useLiveRows(useMemo(() => sources.thread(id), [sources, id]));
+  const calls = useLiveRows(
+    useMemo(() => {
+      if (contactId) return sources.callsWith('contactId', contactId);
+      return number ? sources.callsWith('number', number) : null;
+    }, [sources, contactId, number]),
+  ).rows;
+  const local = useLocalMessages(id);
+
+  const items = useMemo(
+    () => buildThread({ newestFirst: rows, hasOlder: hasMore, calls, local }),
+    [rows, hasMore, calls, local],
+  );
+  return { items, status, loadOlder: more, retry };
+}
+
+export function useFailedMessage({ id, conversationId }: Message, isLocal: boolean) {
+  const { replies } = useSession();
+  const submit = useSubmit();
+  return {
+    retry: () => (isLocal ? replies.retry(id) : void submit({ kind: 'resend', conversationId, id })),
+    discard: isLocal ? () => replies.discard(id) : undefined,
+  };
+}

@@ -1,0 +1,6 @@
+import 'firebase/auth';
+
+// The React Native build exports this, but the package's types describe only the browser's.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

@@ -1,0 +1,22 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { Feed } from '../api/feed';
+import { bestEffort } from '../lib/async';
+import { createStore, type Observable, type Stop } from '../lib/store';
+import type { Local } from '../storage/local';
+
+/** A document that is always at hand, also offline and with no screen mounted. */
+export async function followDocument<T>(
+  local: Local,
+  key: string,
+  feed: Feed<T>,
+  initial: T,
+): Promise<Observable<T> & { stop: Stop }> {
+  const store = createStore((await local.documents.get<T>(key)) ?? initial);
+  store.listen((value) => bestEffort(local.documents.set(key, value)));
+  // These fail only when the agent has lost access, which ends the session.
+  const { stop } = feed(
+    (value) => store.set(replaceEqualDeep(store.get(), value)),
+    () => {},
+  );
+  return { ...store, stop };
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'expo-crypto';
+import { asRefusal } from '../api/errors';
+import type { NewMessage } from '../api/messages';
+import { SEND_TIMEOUT } from '../domain/limits';
+import type { Message, MessageContent } from '../domain/message';
+import { bestEffort, createLanes, orAfter } from '../lib/async';
+import { createStore, type Observable } from '../lib/store';
+import type { WorkTable } from '../storage/jsonTables';
+
+/** A reply that the thread's listener has not reported yet. */
+export type UnsentReply = NewMessage & {
+  writtenAt: number;
+  delivery: 'pending' | 'failed' | 'sent';
+  failureReason?: string;
+};
+
+type Dependencies = {
+  table: WorkTable<UnsentReply>;
+  online: Observable<boolean>;
+  keepMedia(reply: NewMessage, bytes: Uint8Array<ArrayBuffer>): Promise<unknown>;
+  /** Must not write after the deadline, since the agent has by then been told that it failed. */
+  upload(reply: NewMessage, deadline: number): Promise<void>;
+};
+
+/** Unlike other writes, a failed reply never leaves by itself: the agent may have answered some other way since. */
+export async function openReplies({ table, online, keepMedia, upload }: Dependencies) {
+  const unsent = createStore(
+    (await table.all()).map<UnsentReply>((reply) => ({
+      ...reply,
+      delivery: 'failed',
+      failureReason: reply.failureReason ?? 'The app closed while sending',
+    })),
+  );
+  const inOrder = createLanes();
+  const find = (id: string) => unsent.get().find((reply) => reply.id === id);
+
+  function mark(id: string, delivery: UnsentReply['delivery'], failureReason?: string) {
+    const reply = find(id);
+    if (!reply || reply.delivery === 'sent') return;
+    const marked = { ...reply, delivery, failureReason };
+    unsent.set(unsent.get().map((other) => (other === reply ? marked : other)));
+    bestEffort(delivery === 'sent' ? table.remove(id) : table.put(marked));
+  }
+
+  async function attempt(reply: UnsentReply) {
+    if (!online.get()) return mark(reply.id, 'failed', 'No connection');
+    const deadline = Date.now() + SEND_TIMEOUT;
+    const failure = await inOrder(reply.conversationId, () => {
+      const uploaded = upload(reply, deadline).then(
+        () => mark(reply.id, 'sent'),
+        (error) => asRefusal(error)?.message ?? 'No connection',
+      );
+      return orAfter(deadline - Date.now(), 'The server did not answer', uploaded);
+    });
+    if (failure) mark(reply.id, 'failed', failure);
+  }
+
+  function discard(id: string) {
+    unsent.set(unsent.get().filter((reply) => reply.id !== id));
+    bestEffort(table.remove(id));
+  }
+
+  return {
+    unsent: unsent as Observable<UnsentReply[]>,
+    discard,
+
+    /** Resolves once the reply is safe on the phone. */
+    async send(conversationId: string, content: MessageContent, bytes?: Uint8Array<ArrayBuffer>) {
+      const reply: UnsentReply = {
+        id: randomUUID(),
+        conversationId,
+        content,
+        writtenAt: Date.now(),
+        delivery: 'pending',
+      };
+      if (bytes) await keepMedia(reply, bytes);
+      await table.put(reply);
+      unsent.set([...unsent.get(), reply]);
+      void attempt(reply);
+    },
+
+    retry(id: string) {
+      const reply = find(id);
+      if (reply?.delivery !== 'failed') return;
+      mark(id, 'pending');
+      void attempt(reply);
+    },
+
+    /** The server has these, whatever the phone believed. */
+    confirm(messages: Message[]) {
+      for (const { id } of unsent.get()) if (messages.some((message) => message.id === id)) discard(id);
+    },
+  };
+}
+export type Replies = Awaited<ReturnType<typeof openReplies>>;
