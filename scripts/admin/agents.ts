@@ -1,5 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { applyPlan, RELEASE } from '../../functions/src/conversations/change';
 import { agents, callBacks, conversations, parse, untilUncontested, within } from '../../functions/src/database';
@@ -21,7 +21,7 @@ const newAgent = z.object({
 const NEVER_SIGNED_IN = {
   status: 'offline',
   chosenStatus: 'offline',
-  statusUpdatedAt: new Date(0),
+  statusUpdatedAt: Timestamp.fromMillis(0),
   isSupervisor: false,
 };
 

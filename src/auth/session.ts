@@ -47,7 +47,12 @@ function profileFeed(remote: Remote, initial: Agent, onRemoved: () => void): Fee
   const { status, chosenStatus, statusUpdatedAt } = initial;
   return (emit, fail) =>
     ownAgentFeed(remote)(
-      (agent) => (agent?.active ? emit({ ...agent, status, chosenStatus, statusUpdatedAt }) : onRemoved()),
+      (agent) => {
+  // The SDK briefly reports the document as missing when a heartbeat is acknowledged before its first snapshot.
+  if (!agent) return;
+  if (agent.active) emit({ ...agent, status, chosenStatus, statusUpdatedAt });
+  else onRemoved();
+},
       fail,
     );
 }
