@@ -14,6 +14,9 @@ export const SIP_PORTS = {
   script: 25072,
 };
 
+export const MEDIA_PORTS = [20000, 24999];
+export const CUSTOMER_MEDIA_PORTS = '25100-25499';
+
 export const APP_URL = `http://localhost:${PORTS.app}`;
 export const PANEL_URL = `http://${HOST}:${PORTS.panel}`;
 export const PBX_URL = `ws://${HOST}:${SIP_PORTS.webSocket}`;

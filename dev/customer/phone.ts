@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { rmSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { dirname, join } from 'node:path';
 import { createLanes } from '../../src/lib/async';
 import { createEmitter } from '../../src/lib/store';
-import { HOST, SIP_PORTS, sipDomainOf } from '../addresses';
+import { CUSTOMER_MEDIA_PORTS, HOST, SIP_PORTS, sipDomainOf } from '../addresses';
 import { buildFolder, findProgram, startProgram } from '../launcher/programs';
 
 export const CUSTOMER_PITCH = 660;
@@ -14,8 +14,7 @@ export type PhoneEvent = { type: string; id?: string; param?: string; peeruri?: 
 const account = (user: string) =>
   `<sip:${user}@${HOST}>;regint=0;audio_codecs=PCMU;outbound="sip:${HOST}:${SIP_PORTS.trunk}"`;
 
-function configure(folder: string, records: boolean) {
-  const modules = ['g711', 'ausine', 'aubridge', ...(records ? ['sndfile'] : [])];
+function configure(folder: string) {
   const lines = [
     `module_path ${join(dirname(findProgram('baresip') ?? ''), '../lib/baresip/modules')}`,
     `net_interface ${HOST}`,
@@ -28,19 +27,18 @@ function configure(folder: string, records: boolean) {
     'audio_player aubridge,ear',
     'audio_alert aubridge,bell',
     'call_max_calls 16',
-    `snd_path ${folder}`,
-    ...modules.map((name) => `module ${name}.so`),
+    `rtp_ports ${CUSTOMER_MEDIA_PORTS}`,
+    ...['g711', 'ausine', 'aubridge'].map((name) => `module ${name}.so`),
     ...['account', 'menu', 'ctrl_tcp'].map((name) => `module_app ${name}.so`),
   ];
   writeFileSync(join(folder, 'config'), `${lines.join('\n')}\n`);
   writeFileSync(join(folder, 'accounts'), `${account('customer')}\n`);
 }
 
-/** baresip as the customer's phone. It hums a steady tone, and with `records` it saves what it hears in `folder`. */
-export async function startCustomerPhone({ records = false } = {}) {
-  rmSync(buildFolder('baresip'), { recursive: true });
+/** baresip as the customer's phone. It hums a steady tone. */
+export async function startCustomerPhone() {
   const folder = buildFolder('baresip');
-  configure(folder, records);
+  configure(folder);
   const baresip = startProgram('baresip', ['-4', '-s', '-f', folder]);
   await baresip.listening(SIP_PORTS.customerControl);
 
@@ -76,7 +74,7 @@ export async function startCustomerPhone({ records = false } = {}) {
   }
 
   return {
-    folder,
+    log: baresip.log,
     onEvent: events.listen,
     command,
 

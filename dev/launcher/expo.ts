@@ -22,7 +22,7 @@ export async function startMetro() {
 
 /** A production build of the browser entry, for tests and measurements. */
 export const exportApp = () =>
-  startProgram('expo', ['export', 'dev', '--platform', 'web', '--output-dir', buildFolder('web')], EXPO_ENV).finished();
+  startProgram('expo', ['export', '--platform', 'web', '--output-dir', buildFolder('web'), 'dev'], EXPO_ENV).finished();
 
 export const serveExport = () =>
   once(

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { HOST, SIP_PORTS } from '../addresses';
+import { HOST, MEDIA_PORTS, SIP_PORTS } from '../addresses';
 import demo from '../demo.json';
 import { buildFolder, requireFreePorts, ROOT, startProgram } from './programs';
 
@@ -23,6 +23,7 @@ export async function startKamailio() {
 export async function startPbx() {
   const rtpengine = startProgram('rtpengine', [
     ...['--config-file=none', '--foreground', '--log-stderr', '--table=-1', '--delete-delay=0', `--interface=${HOST}`],
+    ...[`--port-min=${MEDIA_PORTS[0]}`, `--port-max=${MEDIA_PORTS[1]}`],
     // The TCP port is only for telling that it has started.
     ...[`--listen-ng=${HOST}:${SIP_PORTS.rtpengine}`, `--listen-tcp-ng=${HOST}:${SIP_PORTS.rtpengine}`],
   ]);

@@ -1,11 +1,12 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { applyPlan, RELEASE } from '../../functions/src/conversations/change';
+import { applyPlan } from '../../functions/src/conversations/change';
 import { agents, callBacks, conversations, parse, untilUncontested, within } from '../../functions/src/database';
 import { pushTokenRef, readActiveAgents, teamRef } from '../../functions/src/workspace';
 import { agentSchema } from '../../src/domain/agent';
 import { emailAddress } from '../../src/domain/contact';
+import { RELEASE } from '../../src/domain/conversationChange';
 import { EXTENSION } from '../../src/domain/phoneNumber';
 import { memberAt, teamSchema, type Member } from '../../src/domain/workspace';
 

@@ -1,55 +1,47 @@
 import { z } from 'zod';
 import { instant, orNull } from './fields';
 
-const progressSchema = z.object({
-  state: z.enum(['waiting', 'reached', 'dismissed']),
-  waitingSince: instant,
-  lastMissedAt: instant,
-  missedCount: z.number(),
-  reachedAt: instant,
-  /** Recent calls already counted, since several phones and the PBX may each report one. */
-  callIds: z.array(z.string()),
-  takenBy: orNull(z.string()),
-});
-export type CallBackProgress = z.infer<typeof progressSchema>;
+const CALLS_KEPT = 100;
 
-export const callBackSchema = progressSchema.extend({
+const outcomeSchema = z.object({
+  callId: z.string(),
+  at: z.number(),
+  reached: z.boolean(),
+  dismissed: z.boolean().optional(),
+});
+export type CallOutcome = z.infer<typeof outcomeSchema>;
+
+export const callBackSchema = z.object({
   id: z.string(),
   workspaceId: z.string(),
   number: z.string(),
   contactId: orNull(z.string()),
   contactName: orNull(z.string()),
+  state: z.enum(['waiting', 'reached', 'dismissed']),
+  takenBy: orNull(z.string()),
+  waitingSince: instant,
+  missedCount: z.number(),
   escalatedFor: orNull(instant),
+  /** The number's recent calls, since several phones and the PBX may each report the same one. */
+  calls: z.array(outcomeSchema),
 });
 export type CallBack = z.infer<typeof callBackSchema>;
 export type CallBackAction = 'take' | 'release' | 'dismiss';
 
-export type CallOutcome = { callId: string; at: number; reached: boolean };
-
-const NEVER_CALLED: CallBackProgress = {
-  state: 'reached',
-  waitingSince: 0,
-  lastMissedAt: 0,
-  missedCount: 0,
-  reachedAt: 0,
-  callIds: [],
-  takenBy: null,
-};
-
 /** Folds one call into a number's call-back. Reports may repeat and arrive in any order. */
-export function afterCall({ callId, at, reached }: CallOutcome, before = NEVER_CALLED): CallBackProgress {
-  const isKnown = before.callIds.includes(callId);
-  const noted = { ...before, callIds: isKnown ? before.callIds : [...before.callIds, callId].slice(-20) };
+export function afterCall(report: CallOutcome, before?: Pick<CallBack, 'state' | 'takenBy' | 'calls'>) {
+  const wasDismissed = before?.state === 'dismissed';
+  const byId = new Map(before?.calls.map((call) => [call.callId, wasDismissed ? { ...call, dismissed: true } : call]));
+  if (report.reached || !byId.has(report.callId)) byId.set(report.callId, report);
 
-  if (reached) {
-    const missedSince = before.lastMissedAt > at && before.callIds.at(-1) !== callId;
-    const reachedAt = Math.max(before.reachedAt, at);
-    return missedSince ? { ...before, reachedAt } : { ...noted, reachedAt, state: 'reached', takenBy: null };
-  }
-  if (isKnown || at <= before.reachedAt) return before;
-
-  const lastMissedAt = Math.max(before.lastMissedAt, at);
-  return before.state === 'waiting'
-    ? { ...noted, lastMissedAt, waitingSince: Math.min(before.waitingSince, at), missedCount: before.missedCount + 1 }
-    : { ...noted, lastMissedAt, state: 'waiting', waitingSince: at, missedCount: 1, takenBy: null };
+  const calls = [...byId.values()].sort((a, b) => a.at - b.at).slice(-CALLS_KEPT);
+  const owed = calls.slice(calls.findLastIndex((call) => call.reached || call.dismissed) + 1);
+  const settled = calls.at(-1)?.reached ? 'reached' : 'dismissed';
+  return {
+    calls,
+    state: owed.length > 0 ? 'waiting' : settled,
+    takenBy: owed.length > 0 && before?.state === 'waiting' ? before.takenBy : null,
+    waitingSince: owed[0]?.at ?? 0,
+    missedCount: owed.length,
+  };
 }

@@ -5,7 +5,9 @@ import { Forbidden, Refusal } from './refusal';
 import { memberName, type Team } from './workspace';
 
 export const conversationChangeSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['claim', 'release', 'reopen']) }),
+  z.object({ type: z.literal('claim') }),
+  z.object({ type: z.literal('release') }),
+  z.object({ type: z.literal('reopen') }),
   z.object({ type: z.literal('reassign'), assigneeId: documentId }),
   // `seenCount` is the `inboundCount` on the agent's screen, so neither can bury a message that arrived since.
   z.object({ type: z.literal('close'), seenCount: z.number(), withoutReply: z.boolean() }),
@@ -14,6 +16,8 @@ export const conversationChangeSchema = z.discriminatedUnion('type', [
 export type ConversationChange = z.infer<typeof conversationChangeSchema>;
 
 export type ChangePlan = Pick<Conversation, 'state' | 'assigneeId'> & { endsWait: boolean };
+
+export const RELEASE: ChangePlan = { state: 'unassigned', assigneeId: null, endsWait: false };
 
 /** What a change does to a conversation, or a Refusal. Repeating a change that has happened does nothing. */
 export function planChange(
@@ -41,7 +45,7 @@ export function planChange(
 
   if (isColleagues && !actor.isSupervisor) throw new Forbidden(taken);
   if (state === 'closed') return unchanged;
-  if (!('seenCount' in change)) return { ...unchanged, state: 'unassigned', assigneeId: null };
+  if (change.type === 'release') return RELEASE;
 
   if (conversation.inboundCount > change.seenCount) throw new Refusal('The customer has written again');
   if (change.type === 'noReplyNeeded') return { ...unchanged, endsWait: isWaiting };

@@ -18,7 +18,7 @@ export function fold(text: string): string {
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
-const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+const wordsOf = (text: string): string[] => fold(text).match(/[\p{L}\p{M}]+|\d+|\p{N}/gu) ?? [];
 const isDigitRun = (word: string) => /^\d{3,}$/.test(word);
 
 /** The words to look for. A number in any formatting is one word, without its trunk or exit zeros. */

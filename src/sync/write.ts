@@ -23,10 +23,7 @@ export type Write =
   | { kind: 'callRecord'; record: CallRecord }
   | { kind: 'preferences'; changes: Partial<Preferences> };
 
-/** Writes in one lane keep their order. One that is stuck holds up only its own lane. */
-export function laneOf(write: Write): string {
-  return write.kind !== 'readMarker' && 'conversationId' in write ? write.conversationId : write.kind;
-}
+
 
 export function performWrite({ remote, agent, team, workspace }: SessionContext, write: Write): Promise<void> {
   switch (write.kind) {

@@ -6,13 +6,18 @@ import { bestEffort, orAfter } from '../lib/async';
 import { createStore, when, type Observable } from '../lib/store';
 import type { WorkTable } from '../storage/jsonTables';
 import type { Network } from './network';
-import { laneOf, type Write } from './write';
+import type { Write } from './write';
 
 export type QueuedWrite = { id: string; write: Write; refusal?: string };
 
 /** How long a screen waits for the server's answer before it leaves the write to the queue. */
 const PATIENCE = 10 * SECOND;
 const LONGEST_PAUSE = 30 * SECOND;
+
+/** Writes in one lane keep their order. One that is stuck holds up only its own lane. */
+function laneOf(write: Write): string {
+  return write.kind !== 'readMarker' && 'conversationId' in write ? write.conversationId : write.kind;
+}
 
 /** Writes that survive going offline and the app being killed, and that replay on their own. */
 export async function openWriteQueue(

@@ -11,17 +11,7 @@ function updateCallBack(customer: { workspaceId: string; number: string }, outco
   return untilUncontested(async () => {
     const snapshot = await callBacks().doc(idFor(customer.workspaceId, customer.number)).get();
     const after = afterCall(outcome, snapshot.exists ? parse(callBackSchema, snapshot) : undefined);
-    const { state, missedCount, callIds, takenBy } = after;
-    const fields = {
-      ...customer,
-      state,
-      missedCount,
-      callIds,
-      takenBy,
-      waitingSince: new Date(after.waitingSince),
-      lastMissedAt: new Date(after.lastMissedAt),
-      reachedAt: new Date(after.reachedAt),
-    };
+    const fields = { ...customer, ...after, waitingSince: new Date(after.waitingSince) };
     const { ref, exists, updateTime } = snapshot;
     await (exists ? ref.update(fields, { lastUpdateTime: updateTime }) : ref.create(fields));
   });

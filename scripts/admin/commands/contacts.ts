@@ -4,7 +4,8 @@ import { resolve } from 'node:path';
 import { counted } from '../../../src/lib/format';
 import { scoped, workspaceOf } from '../cli';
 import { planImport } from '../contacts/rows';
-import { readAllContacts, storeContacts, toCsv } from '../contacts/transfer';
+import { toCsv } from '../contacts/export';
+import { readAllContacts, storeContacts } from '../contacts/transfer';
 import { eraseCustomer } from '../erase';
 
 const PROGRESS_STEP = 1000;

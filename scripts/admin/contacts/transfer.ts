@@ -1,12 +1,9 @@
-import { stringify } from 'csv-stringify/sync';
 import { getFirestore, type Query } from 'firebase-admin/firestore';
 import { addContact } from '../../../functions/src/contacts/add';
 import { linkHistory } from '../../../functions/src/contacts/linkHistory';
 import { callBacks, callRecords, contacts, conversations, parse, within } from '../../../functions/src/database';
-import { byName, contactHandleKeys, contactSchema, type Contact } from '../../../src/domain/contact';
-import { MAX_PHONES } from '../../../src/domain/limits';
+import { contactHandleKeys, contactSchema, type Contact } from '../../../src/domain/contact';
 import type { Workspace } from '../../../src/domain/workspace';
-import { defuse, SEPARATOR } from './cells';
 import type { ImportedContact } from './rows';
 
 const CONTACTS_PER_BATCH = 100;
@@ -57,13 +54,3 @@ export async function storeContacts(
   await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, work));
 }
 
-export function toCsv(all: Contact[]): string {
-  const slots = Array.from({ length: MAX_PHONES }, (_, index) => index);
-  const header = ['Name', ...slots.map((slot) => `Phone ${slot + 1}`), 'E-mail', 'Handles', 'Notes'];
-  const rows = [...all].sort(byName).map(({ name, phones, email, handles, notes }) => {
-    const handleList = handles.map(({ channel, address }) => `${channel}:${address}`).join(SEPARATOR);
-    return [name, ...slots.map((slot) => phones[slot]), email, handleList, notes].map((cell) => defuse(cell ?? ''));
-  });
-  // Excel needs the mark to read UTF-8. Where its delimiter is a semicolon, an unquoted one would start a new cell.
-  return stringify([header, ...rows], { bom: true, quoted_match: /[;\t\r]/ });
-}

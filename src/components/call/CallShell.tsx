@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { frontCall, isEngaged } from '../../calls/call';
 import { useCallEndings, useCalls } from '../../hooks/useCalls';
@@ -30,6 +30,7 @@ export function CallShell({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!isCovered) return;
     Keyboard.dismiss();
+    if (Platform.OS !== 'android') return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       setMinimisedId(frontId);
       return true;
