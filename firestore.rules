@@ -84,7 +84,7 @@ service cloud.firestore {
       }
 
       // A removed agent may still read their own document: it is how their phone learns to clear itself.
-      allow get: if request.auth != null && me() == agentId;
+      allow read: if request.auth != null && me() == agentId;
       allow read: if isMember(resource.data.workspaceId);
       allow update: if isSelf()
         && changesOnly(['status', 'chosenStatus', 'statusUpdatedAt'])
@@ -276,15 +276,16 @@ service cloud.firestore {
           }
 
           allow read: if mayRead(conversation());
-          // Only with its message, and no more bytes than the message declares.
-          allow create: if isActive()
+          // Uploaded ahead of their message, and fixed once it exists.
+          allow create, update: if mayRead(conversation())
+            && conversation().state == 'open'
+            && conversation().assigneeId == me()
             && !exists(messagePath())
-            && getAfter(messagePath()).data.authorId == me()
             && chunk.matches('[0-5]')
             && hasExactly(incoming(), ['bytes'])
             && incoming().bytes is bytes
             && incoming().bytes.size() <= 900000
-            && int(chunk) * 900000 + incoming().bytes.size() <= getAfter(messagePath()).data.media['size'];
+            && int(chunk) * 900000 + incoming().bytes.size() <= 5242880;
         }
       }
     }

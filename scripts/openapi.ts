@@ -3,8 +3,15 @@ import { channelEventSchema, messageSendSchema } from '../src/domain/channelCont
 import { pbxAnswerSchema, pbxEventSchema } from '../src/domain/pbxContract';
 import { FUNCTIONS_REGION } from '../src/domain/workspace';
 
-const json = (schema: z.ZodType) => ({ content: { 'application/json': { schema: z.toJSONSchema(schema, { io: 'input' }) } } });
-const parameter = (place: string) => (name: string) => ({ name, in: place, required: true, schema: { type: 'string' } });
+const json = (schema: z.ZodType) => ({
+  content: { 'application/json': { schema: z.toJSONSchema(schema, { io: 'input' }) } },
+});
+const parameter = (place: string) => (name: string) => ({
+  name,
+  in: place,
+  required: true,
+  schema: { type: 'string' },
+});
 
 const WORKSPACE = parameter('path')('workspaceId');
 const SIGNATURE = ['webhook-id', 'webhook-timestamp', 'webhook-signature'].map(parameter('header'));
@@ -19,7 +26,12 @@ export function describeWebhooks() {
   return {
     openapi: '3.1.0',
     info: { title: 'Hailwell webhooks', version: '1' },
-    servers: [{ url: `https://${FUNCTIONS_REGION}-{project}.cloudfunctions.net`, variables: { project: { default: 'your-project' } } }],
+    servers: [
+      {
+        url: `https://${FUNCTIONS_REGION}-{project}.cloudfunctions.net`,
+        variables: { project: { default: 'your-project' } },
+      },
+    ],
     components: { securitySchemes: { pbxToken: { type: 'http', scheme: 'bearer' } } },
     paths: {
       '/channelWebhook/{workspaceId}': {

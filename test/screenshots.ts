@@ -9,7 +9,13 @@ import { withStack } from './support/stack';
 import { stillness, tour } from './support/tour';
 
 const SIZES = { 390: 844, 320: 568 };
-const IN_README = { inbox: 'light-390/all', conversation: 'light-390/conversation', call: 'light-390/active-call', phone: 'dark-390/phone', team: 'dark-390/team' };
+const IN_README = {
+  inbox: 'light-390/all',
+  conversation: 'light-390/conversation',
+  call: 'light-390/active-call',
+  phone: 'dark-390/phone',
+  team: 'dark-390/team',
+};
 
 withStack(async () => {
   const browser = await chromium.launch(browserOptions());
@@ -17,7 +23,11 @@ withStack(async () => {
     for (const [width, height] of Object.entries(SIZES)) {
       const company = await createCompany();
       const customer = await startCustomer(company.id);
-      const app = await openPhone(browser, undefined, { colorScheme, viewport: { width: Number(width), height }, deviceScaleFactor: 1.5 });
+      const app = await openPhone(browser, undefined, {
+        colorScheme,
+        viewport: { width: Number(width), height },
+        deviceScaleFactor: 1.5,
+      });
       await tour(app, company, customer, async (name) => {
         await stillness(app);
         await app.page.screenshot({ path: `build/screens/${colorScheme}-${width}/${name}.png` });
@@ -25,5 +35,6 @@ withStack(async () => {
       await Promise.all([app.page.context().close(), customer.stop()]);
     }
   }
-  for (const [name, source] of Object.entries(IN_README)) cpSync(`build/screens/${source}.png`, `docs/screens/${name}.png`);
+  for (const [name, source] of Object.entries(IN_README))
+    cpSync(`build/screens/${source}.png`, `docs/screens/${name}.png`);
 });

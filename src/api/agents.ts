@@ -1,7 +1,7 @@
 import {
   deleteDoc,
   doc,
-  getDoc,
+  getDocFromCache,
   serverTimestamp,
   setDoc,
   updateDoc,
@@ -10,6 +10,7 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { agentSchema, preferencesSchema, type Agent, type Preferences } from '../domain/agent';
+import { instant } from '../domain/fields';
 import type { Remote } from './backend';
 import { documentFeed, pagedFeed, parse } from './feed';
 import { inWorkspace } from './scope';
@@ -31,9 +32,9 @@ export const colleaguesFeed = (remote: Remote) =>
 /** Resolves to the server's time, unless a newer heartbeat is already on its way. */
 export async function sendHeartbeat(remote: Remote, status: Pick<Agent, 'status' | 'chosenStatus'>) {
   await updateDoc(own(remote), { ...status, statusUpdatedAt: serverTimestamp() });
-  // The session listens to this document, so it is read from memory.
-  const snapshot = await getDoc(own(remote));
-  return snapshot.metadata.hasPendingWrites ? undefined : agentOrNull(snapshot)?.statusUpdatedAt;
+  // The session listens to this document, so it is in memory unless this beat overtook the first snapshot.
+  const snapshot = await getDocFromCache(own(remote)).catch(() => readNow(remote.db, own(remote).path));
+  return instant.safeParse(snapshot.get('statusUpdatedAt')).data;
 }
 
 export const preferencesFeed = (remote: Remote) =>

@@ -8,7 +8,7 @@ import {
   runTransaction,
   serverTimestamp,
 } from 'firebase/firestore';
-import { joinMedia, mediaPath, splitMedia } from '../domain/media';
+import { joinMedia, mediaPath } from '../domain/media';
 import { authoredMessage, awaitsResend, messageSchema, type Message, type MessageContent } from '../domain/message';
 import type { Remote } from './backend';
 import { pagedFeed, parse, readRows } from './feed';
@@ -34,26 +34,30 @@ export type NewMessage = MessageKey & { content: MessageContent };
 export function createMessage(
   remote: Remote,
   { conversationId, id, content }: NewMessage,
-  { bytes, deadline = Infinity }: { bytes?: Uint8Array; deadline?: number } = {},
+  isAbandoned = () => false,
 ): Promise<void> {
   const ref = doc(threadOf(remote, conversationId), id);
-  const chunksPath = mediaPath(conversationId, id);
+
   return runTransaction(
     remote.db,
     async (transaction) => {
       if ((await transaction.get(ref)).exists()) return;
-      if (Date.now() >= deadline) throw new Error('The message is already shown as failed');
+      if (isAbandoned()) throw new Error('The message is already shown as failed');
       transaction.set(ref, {
         ...authoredMessage(conversationId, id, remote.agentId, content),
-        audioUrl: content.kind === 'audio' ? chunksPath : undefined,
+        audioUrl: content.kind === 'audio' ? mediaPath(conversationId, id) : undefined,
         sentAt: serverTimestamp(),
       });
-      splitMedia(bytes ?? new Uint8Array()).forEach((chunk, index) =>
-        transaction.set(doc(remote.db, chunksPath, String(index)), { bytes: Bytes.fromUint8Array(chunk) }),
-      );
     },
     { maxAttempts: 1 },
   );
+}
+
+/** Nobody sees a chunk until its message exists. */
+export function uploadChunk({ db }: Remote, { conversationId, id }: MessageKey, index: number, chunk: Uint8Array) {
+  const ref = doc(db, mediaPath(conversationId, id), String(index));
+  const fields = { bytes: Bytes.fromUint8Array(chunk) };
+  return runTransaction(db, async (transaction) => void transaction.set(ref, fields), { maxAttempts: 1 });
 }
 
 /** Asks the server to send again a reply that the platform failed. */

@@ -25,9 +25,9 @@ import { startOfflineCopy } from '../sync/offlineCopy';
 import { followPreferences } from '../sync/preferences';
 import { startPresence } from '../sync/presence';
 import { openReplies } from '../sync/replies';
-import { createServerClock } from '../sync/serverClock';
+import { openServerClock } from '../sync/serverClock';
 import { createSources } from '../sync/sources';
-import { uploadReply } from '../sync/uploadReply';
+import { createUploader } from '../sync/uploader';
 import { performWrite } from '../sync/write';
 import { openWriteQueue } from '../sync/writeQueue';
 
@@ -46,15 +46,12 @@ export type Foundation = {
 function profileFeed(remote: Remote, initial: Agent, onRemoved: () => void): Feed<Agent> {
   const { status, chosenStatus, statusUpdatedAt } = initial;
   return (emit, fail) =>
-    ownAgentFeed(remote)(
-      (agent) => {
-  // The SDK briefly reports the document as missing when a heartbeat is acknowledged before its first snapshot.
-  if (!agent) return;
-  if (agent.active) emit({ ...agent, status, chosenStatus, statusUpdatedAt });
-  else onRemoved();
-},
-      fail,
-    );
+    ownAgentFeed(remote)((agent) => {
+      // The SDK briefly reports the document as missing when a heartbeat is acknowledged before its first snapshot.
+      if (!agent) return;
+      if (agent.active) emit({ ...agent, status, chosenStatus, statusUpdatedAt });
+      else onRemoved();
+    }, fail);
 }
 
 /** Starts everything that works for a signed-in agent. It waits only for the phone's own storage. */
@@ -73,7 +70,7 @@ export async function startSession(foundation: Foundation, identity: Identity, o
     local,
     device,
     network,
-    clock: createServerClock(),
+    clock: await openServerClock(local),
     agent,
     workspace,
     team,
@@ -93,7 +90,7 @@ export async function startSession(foundation: Foundation, identity: Identity, o
       table: workTable(local.db, 'unsent_replies'),
       online: network.online,
       keepMedia: (reply, bytes) => media.keep({ ...reply, ...reply.content }, bytes),
-      upload: (reply, deadline) => uploadReply(context, media, reply, deadline),
+      upload: createUploader(context, media),
     }),
     startPresence(context, onCall),
     openHighWaterMarks(local, 'readMarks'),

@@ -4,7 +4,7 @@ import { isOutsideNumber } from '../domain/phoneNumber';
 import { Refusal } from '../domain/refusal';
 import { bestEffort } from '../lib/async';
 import type { Microphone } from '../native/device';
-import { isEngaged, newCall, partyLabel, type EndReason, type Party } from './call';
+import { isEngaged, newCall, partyLabel, type Party } from './call';
 import { createCallTable, type Entry } from './callTable';
 import type { Leg, LegEvent, Offer } from './leg';
 

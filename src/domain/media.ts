@@ -9,7 +9,7 @@ export function mediaKind(mimeType: string): 'audio' | 'image' | 'file' {
 export const mediaPath = (conversationId: string, messageId: string) =>
   `conversations/${conversationId}/messages/${messageId}/media`;
 
-export function splitMedia(bytes: Uint8Array): Uint8Array[] {
+export function splitMedia(bytes: Uint8Array = new Uint8Array()): Uint8Array[] {
   return Array.from({ length: Math.ceil(bytes.length / MEDIA_CHUNK_BYTES) }, (_, index) =>
     bytes.subarray(index * MEDIA_CHUNK_BYTES, (index + 1) * MEDIA_CHUNK_BYTES),
   );

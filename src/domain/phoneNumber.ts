@@ -38,8 +38,8 @@ export function normalisePhone(input: string, country: CountryCode): string {
   // Spreadsheets and SMS gateways drop the plus.
   const withPlus = parsed?.isPossible() ? undefined : parsePhoneNumberFromString(`+${digits}`);
   const number =
-    (withPlus?.isValid() || withPlus?.countryCallingCode === getCountryCallingCode(country) ? withPlus : parsed)?.number ??
-    (international ? typed : `+${getCountryCallingCode(country)}${digits}`);
+    (withPlus?.isValid() || withPlus?.countryCallingCode === getCountryCallingCode(country) ? withPlus : parsed)
+      ?.number ?? (international ? typed : `+${getCountryCallingCode(country)}${digits}`);
   if (number.length > 16) throw new Refusal('A number has at most 15 digits');
   return number;
 }

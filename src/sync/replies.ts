@@ -14,12 +14,18 @@ export type UnsentReply = NewMessage & {
   failureReason?: string;
 };
 
+export type Sending = {
+  /** Once true, the agent has been told that it failed, and it must not be written. */
+  isAbandoned(): boolean;
+  /** Starts the 15 seconds again, so that a large file can finish on a slow link. */
+  madeProgress(): void;
+};
+
 type Dependencies = {
   table: WorkTable<UnsentReply>;
   online: Observable<boolean>;
   keepMedia(reply: NewMessage, bytes: Uint8Array<ArrayBuffer>): Promise<unknown>;
-  /** Must not write after the deadline, since the agent has by then been told that it failed. */
-  upload(reply: NewMessage, deadline: number): Promise<void>;
+  upload(reply: NewMessage, sending: Sending): Promise<void>;
 };
 
 /** Unlike other writes, a failed reply never leaves by itself: the agent may have answered some other way since. */
@@ -32,6 +38,7 @@ export async function openReplies({ table, online, keepMedia, upload }: Dependen
     })),
   );
   const inOrder = createLanes();
+  let progressAt = 0;
   const find = (id: string) => unsent.get().find((reply) => reply.id === id);
 
   function mark(id: string, delivery: UnsentReply['delivery'], failureReason?: string) {
@@ -42,16 +49,30 @@ export async function openReplies({ table, online, keepMedia, upload }: Dependen
     bestEffort(delivery === 'sent' ? table.remove(id) : table.put(marked));
   }
 
+  /** Resolves to the reason if it fails. Progress on an earlier reply counts too, since this one waits behind it. */
+  async function uploadInTime(reply: UnsentReply, startedAt: number) {
+    const timeLeft = () => Math.max(startedAt, progressAt) + SEND_TIMEOUT - Date.now();
+    let isAbandoned = false;
+    const uploaded = upload(reply, {
+      isAbandoned: () => isAbandoned,
+      madeProgress: () => (progressAt = Date.now()),
+    }).then(
+      () => mark(reply.id, 'sent'),
+      (error) => asRefusal(error)?.message ?? 'No connection',
+    );
+    while (timeLeft() > 0) {
+      const outcome = await orAfter(timeLeft(), null, uploaded);
+      if (outcome !== null) return outcome;
+    }
+    isAbandoned = true;
+    return 'The server did not answer';
+  }
+
   async function attempt(reply: UnsentReply) {
-    if (!online.get()) return mark(reply.id, 'failed', 'No connection');
-    const deadline = Date.now() + SEND_TIMEOUT;
-    const failure = await inOrder(reply.conversationId, () => {
-      const uploaded = upload(reply, deadline).then(
-        () => mark(reply.id, 'sent'),
-        (error) => asRefusal(error)?.message ?? 'No connection',
-      );
-      return orAfter(deadline - Date.now(), 'The server did not answer', uploaded);
-    });
+    const startedAt = Date.now();
+    const failure = online.get()
+      ? await inOrder(reply.conversationId, () => uploadInTime(reply, startedAt))
+      : 'No connection';
     if (failure) mark(reply.id, 'failed', failure);
   }
 

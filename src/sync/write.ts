@@ -23,8 +23,6 @@ export type Write =
   | { kind: 'callRecord'; record: CallRecord }
   | { kind: 'preferences'; changes: Partial<Preferences> };
 
-
-
 export function performWrite({ remote, agent, team, workspace }: SessionContext, write: Write): Promise<void> {
   switch (write.kind) {
     case 'conversation':

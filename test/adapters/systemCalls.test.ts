@@ -26,10 +26,19 @@ function start({ isForeground = false } = {}) {
   const leg = fakeLeg();
   leg.answer.mockImplementation(() => leg.emit({ type: 'answered' }));
   const microphones = fakeMicrophones();
-  const phone = createPhone({ ...microphones, place: () => leg, identify: async () => undefined, takesQueueCalls: () => true });
+  const phone = createPhone({
+    ...microphones,
+    place: () => leg,
+    identify: async () => undefined,
+    takesQueueCalls: () => true,
+  });
   const taps = createEmitter();
   const notifications = { show: jest.fn(), dismiss: jest.fn(), listen: taps.listen, tap: taps.emit };
-  const screen = linkSystemScreen(phone, { systemCalls: createSystemCalls(), notifications, foreground: createStore(isForeground) }, phone.dial);
+  const screen = linkSystemScreen(
+    phone,
+    { systemCalls: createSystemCalls(), notifications, foreground: createStore(isForeground) },
+    phone.dial,
+  );
   const routing = startAudioRouting(phone.calls, screen.owned, createCallAudio(), () => 'earpiece');
   stop = stopAll(phone.hangUpAll, screen.stop, routing.stop);
 
@@ -67,16 +76,19 @@ describe('waking for a call', () => {
     expect([system.calls, phone.calls.get(), microphones.open]).toEqual([{}, [], 0]);
   });
 
-  test.each([false, true])('an answer among the start-up events is used once (repeated live: %s)', async (isRepeated) => {
-    const early = { name: 'RNCallKeepPerformAnswerCallAction', data: { callUUID: CALL_ID.toUpperCase() } };
-    Object.assign(system, { earlyEvents: [early], calls: { [CALL_ID]: { state: 'active' } } });
-    const { play, leg } = start();
-    if (isRepeated) system.send('DidLoadWithEvents', [early]);
-    await settle();
-    await play(isRepeated ? 'push answer invite' : 'push invite');
-    expect(leg.answer).toHaveBeenCalledTimes(1);
-    expect(system.history).toEqual([]);
-  });
+  test.each([false, true])(
+    'an answer among the start-up events is used once (repeated live: %s)',
+    async (isRepeated) => {
+      const early = { name: 'RNCallKeepPerformAnswerCallAction', data: { callUUID: CALL_ID.toUpperCase() } };
+      Object.assign(system, { earlyEvents: [early], calls: { [CALL_ID]: { state: 'active' } } });
+      const { play, leg } = start();
+      if (isRepeated) system.send('DidLoadWithEvents', [early]);
+      await settle();
+      await play(isRepeated ? 'push answer invite' : 'push invite');
+      expect(leg.answer).toHaveBeenCalledTimes(1);
+      expect(system.history).toEqual([]);
+    },
+  );
 
   test('a call that the system refuses rings as a notification, and can be answered there', async () => {
     system.acceptsCalls = false;
@@ -162,11 +174,15 @@ describe.each([true, false])('audio routes (system call: %s)', (acceptsCalls) =>
 
   test('the list and the route follow a headset that connects and leaves, and the ear', async () => {
     const routing = await inCall();
-    const after = async (change: () => void) => Promise.all([change(), settle()]).then(() => [system.route, routing.get().available.join()]);
+    const after = async (change: () => void) =>
+      Promise.all([change(), settle()]).then(() => [system.route, routing.get().available.join()]);
     expect(system.appOwnsSession).toBe(!acceptsCalls);
     expect(await after(() => routing.choose('speaker'))).toEqual(['Speaker', 'speaker,earpiece']);
     expect(await after(() => system.setNear(true))).toEqual(['Phone', 'speaker,earpiece']);
-    expect(await after(() => system.setDevices(['Speaker', 'Phone', 'Bluetooth']))).toEqual(['Bluetooth', 'speaker,earpiece,bluetooth']);
+    expect(await after(() => system.setDevices(['Speaker', 'Phone', 'Bluetooth']))).toEqual([
+      'Bluetooth',
+      'speaker,earpiece,bluetooth',
+    ]);
     expect(await after(() => system.setNear(false))).toEqual(['Bluetooth', 'speaker,earpiece,bluetooth']);
     expect(await after(() => system.setDevices(['Speaker', 'Phone']))).toEqual(['Phone', 'speaker,earpiece']);
   });

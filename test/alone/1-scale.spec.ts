@@ -19,12 +19,16 @@ async function scrollUntil(app: App, row, step: number) {
   await eventually(() => app.page.mouse.wheel(0, step).then(() => row.count())).toBeGreaterThan(0);
 }
 
-test('with 5,000 contacts, 2,000 conversations and 5,000 messages, screens read and render only what they show', async ({ company, phoneOf }) => {
+test('with 5,000 contacts, 2,000 conversations and 5,000 messages, screens read and render only what they show', async ({
+  company,
+  phoneOf,
+}) => {
   test.slow();
   await fill(company, { contacts: 5000, conversations: 2000, messages: 5000 });
   const app = await phoneOf(company.maya, { prepare: countReads });
   const count = async (table: string) => (await app.sql(`SELECT count(*) AS n FROM ${table}`))[0].n;
-  const readsAtMost = async (pages: number) => expect(await takeReads(app.page)).toBeLessThanOrEqual(pages * PAGE_SIZE + 5);
+  const readsAtMost = async (pages: number) =>
+    expect(await takeReads(app.page)).toBeLessThanOrEqual(pages * PAGE_SIZE + 5);
   await eventually(() => count('threads')).toBe(200);
   expect([await count('conversations'), await count('contacts')]).toEqual([200, 500]);
   expect(await takeReads(app.page)).toBeGreaterThan(700);
@@ -40,7 +44,9 @@ test('with 5,000 contacts, 2,000 conversations and 5,000 messages, screens read 
     await takeReads(app.page);
     await app.rows('conversation', 'News').click();
     await expect(app.message('News')).toBeInViewport();
-    await eventually(async () => (await app.sql('SELECT max(json_array_length(json)) AS n FROM threads'))[0].n).toBe(PAGE_SIZE);
+    await eventually(async () => (await app.sql('SELECT max(json_array_length(json)) AS n FROM threads'))[0].n).toBe(
+      PAGE_SIZE,
+    );
     await eventually(() => renderedAgain(app, 'message')).toEqual([]);
     await readsAtMost(1);
     await company.customerWrites('More news', { channel: 'sms', from: customerNumber(0) });
@@ -50,7 +56,9 @@ test('with 5,000 contacts, 2,000 conversations and 5,000 messages, screens read 
 
   await test.step('older messages load without a jump', async () => {
     const held = [];
-    await app.page.route(/Listen\/channel/, (route) => (route.request().method() === 'POST' ? held.push(route) : route.continue()));
+    await app.page.route(/Listen\/channel/, (route) =>
+      route.request().method() === 'POST' ? held.push(route) : route.continue(),
+    );
     const oldest = app.message(/^Message 27 /);
     await scrollUntil(app, oldest, -600);
     await app.page.getByTestId('thread').evaluate((list) => list.scrollTo(0, 0));

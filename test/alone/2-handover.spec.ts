@@ -6,7 +6,8 @@ test.use({ launchOptions: onWifi() });
 
 test('a call moves to a new address with mute and hold kept', async ({ company, customer, lineOf }) => {
   const app = await lineOf(company.maya);
-  const offersFrom = (address: string) => eventually(() => app.sent.findLast((message) => message.startsWith('INVITE')) ?? '').toContain(address);
+  const offersFrom = (address: string) =>
+    eventually(() => app.sent.findLast((message) => message.startsWith('INVITE')) ?? '').toContain(address);
   await customer.reaches(app);
   await app.tap('Mute');
 

@@ -15,7 +15,9 @@ test('the scheduled function marks a silent agent offline', async () => {
 
 test('firestore.indexes.json covers every query that was run', async () => {
   const database = `projects/${PROJECT}/databases/(default)`;
-  const usage = await fetch(`http://${HOST}:${PORTS.firestore}/emulator/v1/projects/${PROJECT}:indexUsage?database=${database}`);
+  const usage = await fetch(
+    `http://${HOST}:${PORTS.firestore}/emulator/v1/projects/${PROJECT}:indexUsage?database=${database}`,
+  );
   console.log(await usage.text());
 });
 

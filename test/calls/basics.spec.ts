@@ -5,7 +5,11 @@ import { eventually, expect, test } from '../support/fixtures';
 
 const RED = 'rgb(190, 18, 60)';
 
-test('the agent dials a national number, both sides hear each other, and the call is recorded once', async ({ company, customer, lineOf }) => {
+test('the agent dials a national number, both sides hear each other, and the call is recorded once', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya);
   const status = async () => (await read(`agents/${company.maya.id}`)).status;
   await app.setStatus('Away');
@@ -22,7 +26,9 @@ test('the agent dials a national number, both sides hear each other, and the cal
 
   await app.tap('Hang up');
   await customer.next('CALL_CLOSED');
-  await eventually(() => company.all('callRecords')).toMatchObject([{ number: '+14155550132', direction: 'out', result: 'answered' }]);
+  await eventually(() => company.all('callRecords')).toMatchObject([
+    { number: '+14155550132', direction: 'out', result: 'answered' },
+  ]);
   await eventually(status).toBe('away');
   expect(await app.instrument('microphonesOpen')).toBe(0);
 
@@ -35,7 +41,11 @@ test('the agent dials a national number, both sides hear each other, and the cal
   await expect(app.text('The line is busy')).toBeVisible();
 });
 
-test('the customer calls in, and the agent mutes, holds, sends tones and works the inbox meanwhile', async ({ company, customer, lineOf }) => {
+test('the customer calls in, and the agent mutes, holds, sends tones and works the inbox meanwhile', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   await company.conversationOf(company.maya);
   const app = await lineOf(company.maya);
   await customer.calls('101');
@@ -67,11 +77,19 @@ test('the customer calls in, and the agent mutes, holds, sends tones and works t
   await customer.hangUp();
   await expect(app.button('Hang up')).toBeHidden();
   await expect(app.text(/^Incoming call · 0:\d\d · Maya Chen/)).toBeVisible();
-  await eventually(() => company.all('callRecords')).toMatchObject([{ contactName: 'Lena Ortiz', direction: 'in', result: 'answered' }]);
+  await eventually(() => company.all('callRecords')).toMatchObject([
+    { contactName: 'Lena Ortiz', direction: 'in', result: 'answered' },
+  ]);
 });
 
-test('digits typed fast arrive in order, on a connection that has no DTMF sender', async ({ company, customer, lineOf }) => {
-  const app = await lineOf(company.maya, { prepare: (page) => page.addInitScript('delete RTCRtpSender.prototype.dtmf') });
+test('digits typed fast arrive in order, on a connection that has no DTMF sender', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
+  const app = await lineOf(company.maya, {
+    prepare: (page) => page.addInitScript('delete RTCRtpSender.prototype.dtmf'),
+  });
   await customer.reaches(app);
   await app.tap('Keypad');
   await app.dialog('Active call').evaluate((screen) => {
@@ -80,7 +98,11 @@ test('digits typed fast arrive in order, on a connection that has no DTMF sender
   await eventually(customer.digits).toBe('1123#*');
 });
 
-test('acceptance 10: a call that rings for 30 seconds is missed, shows in red and raises the Phone badge', async ({ company, customer, lineOf }) => {
+test('acceptance 10: a call that rings for 30 seconds is missed, shows in red and raises the Phone badge', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya, withClock());
   await customer.calls('101');
   await expect(app.button('Accept')).toBeVisible();
@@ -91,7 +113,9 @@ test('acceptance 10: a call that rings for 30 seconds is missed, shows in red an
   await expect(app.tab('Phone')).toHaveAccessibleName('Phone, 1 missed');
   await customer.next('CALL_CLOSED');
   await eventually(() => company.all('callBacks')).toMatchObject([{ state: 'waiting' }]);
-  await eventually(() => company.all('callRecords')).toMatchObject([{ number: LENA.address, result: 'missed', durationSec: 0 }]);
+  await eventually(() => company.all('callRecords')).toMatchObject([
+    { number: LENA.address, result: 'missed', durationSec: 0 },
+  ]);
   expect(await app.handset()).toMatchObject({ chimes: 1, notifications: [{ body: 'Missed call' }] });
 
   await app.tab('Phone').click();
@@ -99,7 +123,11 @@ test('acceptance 10: a call that rings for 30 seconds is missed, shows in red an
   await expect(app.tab('Phone')).toHaveAccessibleName('Phone');
 });
 
-test('a withheld caller can be declined, and an unanswered outgoing call raises no badge', async ({ company, customer, lineOf }) => {
+test('a withheld caller can be declined, and an unanswered outgoing call raises no badge', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya, withClock());
   await customer.calls('101', 'anonymous');
   await expect(app.dialog('Incoming call')).toContainText('Private number');
@@ -118,7 +146,11 @@ test('a withheld caller can be declined, and an unanswered outgoing call raises 
   expect(await company.all('callBacks')).toEqual([]);
 });
 
-test('after a crash in mid-call, the chosen status is back and the call has its record', async ({ company, customer, lineOf }) => {
+test('after a crash in mid-call, the chosen status is back and the call has its record', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya);
   await app.setStatus('Away');
   await customer.reaches(app);

@@ -41,7 +41,11 @@ test('the caller hears the agent after an INVITE and a re-INVITE without SDP', a
   await eventually(() => company.all('callRecords')).toMatchObject([{ number: SCRIPTED_NUMBER, result: 'answered' }]);
 });
 
-test('a dead STUN server holds up neither the INVITE nor the 200, and a PBX may demand a long session timer', async ({ company, customer, lineOf }) => {
+test('a dead STUN server holds up neither the INVITE nor the 200, and a PBX may demand a long session timer', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   await reconfigurePbx(company.id, { stun: await oneDeadStunServer() });
   const app = await lineOf(company.maya);
   // Gathering would take 40 s, which is twice as long as any of these steps waits.
@@ -66,7 +70,10 @@ test('credentials renew during a call, which outlives the first ones', async ({ 
   await customer.next('CALL_INCOMING');
 });
 
-test('the Phone screen shows when the PBX refuses us or cannot be reached, and recovers', async ({ company, phoneOf }) => {
+test('the Phone screen shows when the PBX refuses us or cannot be reached, and recovers', async ({
+  company,
+  phoneOf,
+}) => {
   const cable = await cuttableSocket(company.id);
   await setPbxSecret(company.id, 'shared', 'not the PBX’s secret');
   const app = await phoneOf(company.maya);

@@ -1,7 +1,11 @@
 import { LENA, read } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
 
-test('acceptance 9: a locked phone rings on the system call screen, and accepting connects audio with status onCall', async ({ company, customer, lineOf }) => {
+test('acceptance 9: a locked phone rings on the system call screen, and accepting connects audio with status onCall', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   await company.addContacts({ name: LENA.name, phones: [LENA.address] });
   const app = await lineOf(company.maya);
   await app.setHandset({ screen: 'locked' });
@@ -29,7 +33,11 @@ test('acceptance 9: a locked phone rings on the system call screen, and acceptin
   await eventually(() => company.all('callRecords')).toMatchObject([{ result: 'answered' }]);
 });
 
-test('with no gateway and no calling account, a ringing notification takes over', async ({ company, customer, lineOf }) => {
+test('with no gateway and no calling account, a ringing notification takes over', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya, { query: '?no-gateway' });
   await app.setHandset({ screen: 'home', refused: ['callingAccount'] });
   await customer.calls('101');
@@ -41,7 +49,11 @@ test('with no gateway and no calling account, a ringing notification takes over'
   await expect(app.dialog('Active call')).toBeVisible();
 });
 
-test('the sound follows the Profile default, the ear, a headset and the agent’s choice', async ({ company, customer, lineOf }) => {
+test('the sound follows the Profile default, the ear, a headset and the agent’s choice', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya);
   const goesTo = (route: string) => eventually(app.handset).toMatchObject({ route });
   await app.tab('Profile').click();

@@ -4,9 +4,14 @@ import { read } from '../support/company';
 import { cuttableSocket } from '../support/faults';
 import { eventually, expect, test } from '../support/fixtures';
 
-const hasChosen = (agent, chosenStatus: string) => eventually(() => read(`agents/${agent.id}`)).toMatchObject({ chosenStatus });
+const hasChosen = (agent, chosenStatus: string) =>
+  eventually(() => read(`agents/${agent.id}`)).toMatchObject({ chosenStatus });
 
-test('two agents ring and one answers: the other has no red row and no badge', async ({ company, customer, lineOf }) => {
+test('two agents ring and one answers: the other has no red row and no badge', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const [maya, tomas] = await Promise.all([lineOf(company.maya), lineOf(company.tomas, { query: '?no-gateway' })]);
   await Promise.all([hasChosen(company.maya, 'available'), hasChosen(company.tomas, 'available')]);
   await customer.calls('queue');
@@ -22,7 +27,11 @@ test('two agents ring and one answers: the other has no red row and no badge', a
   expect(await company.all('callBacks')).toMatchObject([{ state: 'reached' }]);
 });
 
-test('a busy agent gets no queue calls, even from a PBX that rings them, and gets direct calls with a notice', async ({ company, customer, lineOf }) => {
+test('a busy agent gets no queue calls, even from a PBX that rings them, and gets direct calls with a notice', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya);
   await app.setStatus('Busy');
   await hasChosen(company.maya, 'busy');
@@ -43,7 +52,11 @@ test('a busy agent gets no queue calls, even from a PBX that rings them, and get
   await customer.talksWith(app);
 });
 
-test('a phone that has slept in a pocket for ten minutes is woken for a queue call', async ({ company, customer, lineOf }) => {
+test('a phone that has slept in a pocket for ten minutes is woken for a queue call', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const cable = await cuttableSocket(company.id);
   const app = await lineOf(company.maya);
   await eventually(() => read(`agents/${company.maya.id}/pushTokens/current`)).toBeDefined();
@@ -61,7 +74,11 @@ test('a phone that has slept in a pocket for ten minutes is woken for a queue ca
   expect((await app.handset()).calls).toMatchObject([{ state: 'connected' }]);
 });
 
-test('calls that reach no phone make one call-back, which shows who is calling and leaves when they get through', async ({ company, customer, lineOf }) => {
+test('calls that reach no phone make one call-back, which shows who is calling and leaves when they get through', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const id = await company.customerWrites('Please ring me');
   for (const missedCount of [1, 2]) {
     await customer.calls('queue');

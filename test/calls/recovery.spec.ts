@@ -4,7 +4,11 @@ import { CUSTOMER_PITCH } from '../support/customer';
 import { cuttableSocket, withoutMedia } from '../support/faults';
 import { eventually, expect, test } from '../support/fixtures';
 
-test('a short loss of media recovers still muted, and a long one leaves exactly one failed record', async ({ company, customer, lineOf }) => {
+test('a short loss of media recovers still muted, and a long one leaves exactly one failed record', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya, withClock());
   await customer.reaches(app);
   await app.tap('Mute');
@@ -26,7 +30,11 @@ test('a short loss of media recovers still muted, and a long one leaves exactly 
   expect(await app.instrument('microphonesOpen')).toBe(0);
 });
 
-test('hold and mute pressed while the socket is cut take effect when it returns', async ({ company, customer, lineOf }) => {
+test('hold and mute pressed while the socket is cut take effect when it returns', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const cable = await cuttableSocket(company.id);
   const app = await lineOf(company.maya);
   await customer.reaches(app);
@@ -67,7 +75,11 @@ test('a hang-up on either side gets through after the socket was cut', async ({ 
   await eventually(() => company.all('callRecords')).toMatchObject([{ result: 'answered' }, { result: 'answered' }]);
 });
 
-test('a minute of frozen timers neither drops the call nor shortens its duration', async ({ company, customer, lineOf }) => {
+test('a minute of frozen timers neither drops the call nor shortens its duration', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const app = await lineOf(company.maya, withClock());
   await customer.reaches(app);
   await app.page.clock.setSystemTime((await app.page.evaluate(() => Date.now())) + 60_000);

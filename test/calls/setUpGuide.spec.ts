@@ -43,7 +43,9 @@ test('the set-up guide’s commands lead from nothing to an answered message and
     url.searchParams.set('newPassword', password);
     expect((await fetch(url)).ok).toBe(true);
   }
-  const [ana, ben] = await Promise.all(['ana', 'ben'].map((name) => lineOf({ workspaceId: id, email: `${name}@${id}.example`, password })));
+  const [ana, ben] = await Promise.all(
+    ['ana', 'ben'].map((name) => lineOf({ workspaceId: id, email: `${name}@${id}.example`, password })),
+  );
 
   const question = writtenNow({ channel: 'sms', from: { address: LENA.address }, text: 'Are you open?' });
   await postChannelEvent({ id, channelSecret: platform.secret }, 'message.received', question);

@@ -8,7 +8,11 @@ async function transfer(app, colleague: string, how: string) {
   await app.tap(new RegExp(`^${how}`));
 }
 
-test('a blind transfer that is declined brings the caller back, and one that is accepted hands them over', async ({ company, customer, lineOf }) => {
+test('a blind transfer that is declined brings the caller back, and one that is accepted hands them over', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const [maya, tomas] = await Promise.all([lineOf(company.maya), lineOf(company.tomas)]);
   await customer.reaches(maya);
   await transfer(maya, 'Tomás Rivera', 'Transfer now');
@@ -23,7 +27,10 @@ test('a blind transfer that is declined brings the caller back, and one that is 
   expect(await maya.instrument('microphonesOpen')).toBe(0);
 });
 
-test('an attended transfer joins the caller and the colleague, who are each transferred within their call', async ({ company, lineOf }) => {
+test('an attended transfer joins the caller and the colleague, who are each transferred within their call', async ({
+  company,
+  lineOf,
+}) => {
   const [maya, tomas, priya] = await Promise.all(company.agents.map((agent) => lineOf(agent)));
   await priya.dial('101');
   await maya.tap('Accept');
@@ -42,7 +49,9 @@ test('an attended transfer joins the caller and the colleague, who are each tran
   await priya.tap('Mute');
   await tomas.hears(0);
   await tomas.tap('Hang up');
-  await eventually(async () => (await company.all('callRecords')).map(({ result }) => result)).toEqual(Array(4).fill('answered'));
+  await eventually(async () => (await company.all('callRecords')).map(({ result }) => result)).toEqual(
+    Array(4).fill('answered'),
+  );
 });
 
 test('an agent who is transferred to an outside number talks to it', async ({ company, customer, lineOf }) => {
@@ -58,7 +67,11 @@ test('an agent who is transferred to an outside number talks to it', async ({ co
   await customer.talksWith(tomas);
 });
 
-test('a second call waits, is answered by holding the first, and can be swapped', async ({ company, customer, lineOf }) => {
+test('a second call waits, is answered by holding the first, and can be swapped', async ({
+  company,
+  customer,
+  lineOf,
+}) => {
   const [maya, tomas] = await Promise.all([lineOf(company.maya), lineOf(company.tomas)]);
   await customer.reaches(maya);
   await tomas.dial('101');

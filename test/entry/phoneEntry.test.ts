@@ -10,9 +10,13 @@ import { startServices } from '../../src/services';
 import { microphone } from '../fakes/webrtc';
 import { createCompany, LENA, read } from '../support/company';
 
-jest.mock('../../src/services', () => ({ startServices: jest.fn(jest.requireActual('../../src/services').startServices) }));
+jest.mock('../../src/services', () => ({
+  startServices: jest.fn(jest.requireActual('../../src/services').startServices),
+}));
 jest.mock('react-native-webrtc', () => jest.requireActual('../fakes/webrtc'));
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock('react-native-background-actions', () => ({ start: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-audio', () => ({
@@ -51,11 +55,15 @@ test('the real entry point takes a call from ring to hang-up with no screen moun
     await until(() => expect(shown()).toEqual([{ handle: LENA.address, state: 'ringing' }]));
     // The push for the same call arrives through the background task, and must not ring a second time.
     const [{ createdAt, ...ring }] = await company.all('notifications');
-    await defineTask.mock.calls[0][1]({ data: { data: { dataString: JSON.stringify({ ...ring, expiresAt: ring.expiresAt.toMillis() }) } } });
+    await defineTask.mock.calls[0][1]({
+      data: { data: { dataString: JSON.stringify({ ...ring, expiresAt: ring.expiresAt.toMillis() }) } },
+    });
     expect(microphone.isOpen).toBe(false);
 
     system.answer(ring.callId);
-    await until(async () => expect([shown()[0].state, await status(), microphone.isOpen]).toEqual(['active', 'onCall', true]));
+    await until(async () =>
+      expect([shown()[0].state, await status(), microphone.isOpen]).toEqual(['active', 'onCall', true]),
+    );
 
     await customer.hangUp();
     await until(async () => expect([shown(), await status(), microphone.isOpen]).toEqual([[], 'available', false]));

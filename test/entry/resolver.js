@@ -1,3 +1,6 @@
 /** Firestore's React Native build needs XMLHttpRequest. Everything else resolves as it does on a phone. */
 module.exports = (name, options) =>
-  options.defaultResolver(name, /firestore|grpc/.test(name) ? { ...options, conditions: ['node', 'require'] } : options);
+  options.defaultResolver(
+    name,
+    /firestore|grpc/.test(name) ? { ...options, conditions: ['node', 'require'] } : options,
+  );

@@ -51,9 +51,15 @@ export const system = {
   setDevices(devices: string[], route = devices.includes(system.route) ? system.route : 'Speaker') {
     Object.assign(system, { devices, route });
     if (!isAndroid) return send('DidChangeAudioRoute', { output: 'Receiver', reason: 1 });
-    if (!system.appOwnsSession) return send('DidChangeAudioRoute', { output: ANDROID_NAMES[route].replace('_PHONE', '') });
-    const listed = devices.filter((type) => type !== 'Bluetooth' || system.mayUseBluetooth).map((type) => ANDROID_NAMES[type]);
-    later('onAudioDeviceChanged', { availableAudioDeviceList: JSON.stringify(listed), selectedAudioDevice: ANDROID_NAMES[route] });
+    if (!system.appOwnsSession)
+      return send('DidChangeAudioRoute', { output: ANDROID_NAMES[route].replace('_PHONE', '') });
+    const listed = devices
+      .filter((type) => type !== 'Bluetooth' || system.mayUseBluetooth)
+      .map((type) => ANDROID_NAMES[type]);
+    later('onAudioDeviceChanged', {
+      availableAudioDeviceList: JSON.stringify(listed),
+      selectedAudioDevice: ANDROID_NAMES[route],
+    });
   },
 
   setNear: (isNear: boolean) => later('Proximity', { isNear }),
@@ -75,7 +81,11 @@ NativeModules.RNCallKeep = {
   clearInitialEvents: () => (system.earlyEvents = []),
 
   displayIncomingCall(callUUID: string, handle: string) {
-    const errorCode = system.calls[callUUID] ? 'CallUUIDAlreadyExists' : system.acceptsCalls ? '' : 'FilteredByDoNotDisturb';
+    const errorCode = system.calls[callUUID]
+      ? 'CallUUIDAlreadyExists'
+      : system.acceptsCalls
+        ? ''
+        : 'FilteredByDoNotDisturb';
     if (!errorCode) show(callUUID, handle, 'ringing');
     if (!isAndroid) send('DidDisplayIncomingCall', { callUUID, error: errorCode, errorCode, fromPushKit: '0' });
   },
@@ -94,9 +104,11 @@ NativeModules.RNCallKeep = {
   setOnHold: jest.fn(system.hold),
   setCurrentCallActive: (id: string) => system.calls[id] && (system.calls[id].state = 'active'),
   reportConnectedOutgoingCallWithUUID: (id: string) => system.calls[id] && (system.calls[id].state = 'active'),
-  reportEndCallWithUUID: (id: string, reason: number) => system.calls[id] && delete system.calls[id] && system.endReasons.push(reason),
+  reportEndCallWithUUID: (id: string, reason: number) =>
+    system.calls[id] && delete system.calls[id] && system.endReasons.push(reason),
 
-  getAudioRoutes: async () => system.devices.map((type) => ({ type, name: nameOf(type), ...(type === system.route && { selected: true }) })),
+  getAudioRoutes: async () =>
+    system.devices.map((type) => ({ type, name: nameOf(type), ...(type === system.route && { selected: true }) })),
   setAudioRoute(_id: string, name: string) {
     const route = system.devices.find((type) => nameOf(type) === name);
     if (route && (isAndroid || system.route !== 'Speaker')) routeTo(route);
@@ -105,7 +117,9 @@ NativeModules.RNCallKeep = {
 };
 
 NativeModules.InCallManager = {
-  ...inert('addListener removeListeners startProximitySensor stopProximitySensor startRingtone stopRingtone startRingback stopRingback'),
+  ...inert(
+    'addListener removeListeners startProximitySensor stopProximitySensor startRingtone stopRingtone startRingback stopRingback',
+  ),
   start() {
     system.appOwnsSession = true;
     routeTo(system.route);

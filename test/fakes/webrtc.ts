@@ -37,4 +37,5 @@ export const mediaDevices = {
 };
 
 export const RTCAudioSession = { audioSessionDidActivate: jest.fn(), audioSessionDidDeactivate: jest.fn() };
-export const registerGlobals = () => Object.assign(globalThis, { RTCPeerConnection: PeerConnection, RTCSessionDescription: Object });
+export const registerGlobals = () =>
+  Object.assign(globalThis, { RTCPeerConnection: PeerConnection, RTCSessionDescription: Object });

@@ -11,11 +11,20 @@ import { eventually, expect, test } from '../support/fixtures';
 const storedOn = (app) =>
   app.page.evaluate(async () => {
     const textOf = async (entry) =>
-      entry.kind === 'file' ? (await entry.getFile()).text() : Promise.all((await Array.fromAsync(entry.values())).map(textOf));
-    return JSON.stringify([localStorage, await caches.keys(), await textOf(await navigator.storage.getDirectory())]).replaceAll('\\u0000', '');
+      entry.kind === 'file'
+        ? (await entry.getFile()).text()
+        : Promise.all((await Array.fromAsync(entry.values())).map(textOf));
+    return JSON.stringify([
+      localStorage,
+      await caches.keys(),
+      await textOf(await navigator.storage.getDirectory()),
+    ]).replaceAll('\\u0000', '');
   });
 
-test('sign-in names each mistake, forgives case and spaces, and lasts across a restart', async ({ company, phoneOf }) => {
+test('sign-in names each mistake, forgives case and spaces, and lasts across a restart', async ({
+  company,
+  phoneOf,
+}) => {
   const { maya } = company;
   await createWorkspace(`${company.id}-b`, { name: 'Other Co', country: 'US' });
   const app = await phoneOf();
@@ -35,11 +44,17 @@ test('sign-in names each mistake, forgives case and spaces, and lasts across a r
 
   await app.tap('Forgot password?');
   await expect(app.text(/a reset link is on its way/)).toBeVisible();
-  const { oobCodes } = await (await fetch(`http://${HOST}:${PORTS.auth}/emulator/v1/projects/${PROJECT}/oobCodes`)).json();
+  const { oobCodes } = await (
+    await fetch(`http://${HOST}:${PORTS.auth}/emulator/v1/projects/${PROJECT}/oobCodes`)
+  ).json();
   expect(oobCodes).toContainEqual(expect.objectContaining({ email: maya.email, requestType: 'PASSWORD_RESET' }));
 
   await app.setOffline(true);
-  await app.submitSignIn({ ...maya, workspaceId: ` ${company.id.toUpperCase()} `, email: ` ${maya.email.toUpperCase()} ` });
+  await app.submitSignIn({
+    ...maya,
+    workspaceId: ` ${company.id.toUpperCase()} `,
+    email: ` ${maya.email.toUpperCase()} `,
+  });
   await expect(app.text('No connection')).toBeVisible();
   await app.setOffline(false);
   await app.tap('Retry');
@@ -58,9 +73,14 @@ test('acceptance 1: in an empty workspace, each tab shows its empty message', as
   await expect(app.text('Add your first contact')).toBeVisible();
 });
 
-test('acceptance 12: after signing out, the next agent finds nothing of the previous one', async ({ company, phoneOf }) => {
+test('acceptance 12: after signing out, the next agent finds nothing of the previous one', async ({
+  company,
+  phoneOf,
+}) => {
   const { maya, tomas } = company;
-  const id = await company.conversationOf(maya, 'My card ends in 4242', { media: { mimeType: 'image/png', base64: 'AAAA' } });
+  const id = await company.conversationOf(maya, 'My card ends in 4242', {
+    media: { mimeType: 'image/png', base64: 'AAAA' },
+  });
   const app = await phoneOf(maya);
   await app.openConversation('Lena Ortiz');
   await expect(app.button('View photo')).toBeVisible();
@@ -73,7 +93,9 @@ test('acceptance 12: after signing out, the next agent finds nothing of the prev
   await expect(app.dialog('Sign out?')).toContainText('1 unsent item will be deleted');
   await app.tap('Sign out anyway');
   await expect(app.field('Workspace code')).toBeVisible();
-  expect((await storedOn(app)).match(new RegExp(`4242|private draft|Lena|${id}|${maya.id}|${maya.email}`, 'g'))).toBeNull();
+  expect(
+    (await storedOn(app)).match(new RegExp(`4242|private draft|Lena|${id}|${maya.id}|${maya.email}`, 'g')),
+  ).toBeNull();
   expect(await read(`agents/${maya.id}/pushTokens/current`)).toBeUndefined();
   expect(await read(`agents/${maya.id}`)).toMatchObject({ status: 'offline', chosenStatus: 'offline' });
 
@@ -83,7 +105,10 @@ test('acceptance 12: after signing out, the next agent finds nothing of the prev
   await expect(app.text('No matches')).toBeVisible();
 });
 
-test('after an offline sign-out, nothing of the first agent appears for the next or goes out as them', async ({ company, phoneOf }) => {
+test('after an offline sign-out, nothing of the first agent appears for the next or goes out as them', async ({
+  company,
+  phoneOf,
+}) => {
   const { maya, tomas } = company;
   const id = await company.conversationOf(maya);
   const app = await phoneOf(maya);
@@ -107,15 +132,23 @@ test('after an offline sign-out, nothing of the first agent appears for the next
 
   // Even a gateway that still delivers her alerts to this phone shows nothing.
   const hers = async () => (await company.all('notifications')).filter(({ recipientId }) => recipientId === maya.id);
-  await eventually(async () => (await hers()).map(({ kind }) => kind)).toEqual(expect.arrayContaining(['message', 'ring']));
+  await eventually(async () => (await hers()).map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining(['message', 'ring']),
+  );
   for (const { createdAt, ...alert } of await hers()) {
-    await app.page.evaluate((payload) => services.handlePush(payload), { ...alert, expiresAt: alert.expiresAt.toMillis() });
+    await app.page.evaluate((payload) => services.handlePush(payload), {
+      ...alert,
+      expiresAt: alert.expiresAt.toMillis(),
+    });
   }
   expect(await app.handset()).toMatchObject({ notifications: [], calls: [] });
   expect(JSON.stringify(await company.messages(id))).not.toContain('Queued as Maya');
 });
 
-test('removing an agent signs their phone out, clears it, and frees their conversations', async ({ company, phoneOf }) => {
+test('removing an agent signs their phone out, clears it, and frees their conversations', async ({
+  company,
+  phoneOf,
+}) => {
   const id = await company.conversationOf(company.maya);
   const app = await phoneOf(company.maya);
   await app.openConversation('Lena Ortiz');
@@ -142,7 +175,10 @@ test('a sign-in that lapses keeps unsent work for the same agent', async ({ comp
   await expect(app.field('Message')).toHaveValue('Half a thought');
 });
 
-test('the heartbeat runs every 30 s, and 90 s of silence shows as Offline even on a phone whose clock is wrong', async ({ company, phoneOf }) => {
+test('the heartbeat runs every 30 s, and 90 s of silence shows as Offline even on a phone whose clock is wrong', async ({
+  company,
+  phoneOf,
+}) => {
   await company.customerWrites('Hello');
   const app = await phoneOf(company.priya, withClock(Date.now() - 3 * HOUR));
   await app.openConversation('Lena Ortiz', 'All');

@@ -2,9 +2,13 @@ import { APP_URL, PANEL_URL } from '../../dev/addresses';
 import { read } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
 
-const alertsFor = async (company, agent) => (await company.all('notifications')).filter(({ recipientId }) => recipientId === agent.id);
+const alertsFor = async (company, agent) =>
+  (await company.all('notifications')).filter(({ recipientId }) => recipientId === agent.id);
 
-test('acceptance 4: a message in the background raises a notification, and tapping it opens the conversation as read', async ({ company, phoneOf }) => {
+test('acceptance 4: a message in the background raises a notification, and tapping it opens the conversation as read', async ({
+  company,
+  phoneOf,
+}) => {
   const { maya } = company;
   const app = await phoneOf(maya);
   await eventually(() => read(`agents/${maya.id}/pushTokens/current`)).toBeDefined();
@@ -15,7 +19,10 @@ test('acceptance 4: a message in the background raises a notification, and tappi
   // The listener has reported it, and now the push does too.
   await eventually(() => alertsFor(company, maya)).toHaveLength(1);
   const [{ createdAt, ...alert }] = await alertsFor(company, maya);
-  await app.page.evaluate((payload) => services.handlePush(payload), { ...alert, expiresAt: alert.expiresAt.toMillis() });
+  await app.page.evaluate((payload) => services.handlePush(payload), {
+    ...alert,
+    expiresAt: alert.expiresAt.toMillis(),
+  });
   expect((await app.handset()).chimes).toBe(1);
   await company.customerWrites('Hello?');
   await eventually(app.handset).toMatchObject({ chimes: 2, notifications: [{ title: 'Lena Ortiz' }] });
@@ -29,9 +36,14 @@ test('acceptance 4: a message in the background raises a notification, and tappi
   expect(await app.handset()).toMatchObject({ chimes: 2, notifications: [] });
 });
 
-test('with an unreachable gateway, alerts still follow the toggles, and a tap from a cold start opens the thread', async ({ company, phoneOf }) => {
+test('with an unreachable gateway, alerts still follow the toggles, and a tap from a cold start opens the thread', async ({
+  company,
+  phoneOf,
+}) => {
   const id = await company.conversationOf(company.maya);
-  const app = await phoneOf(company.maya, { prepare: (page) => page.route(`${PANEL_URL}/**`, (route) => route.abort()) });
+  const app = await phoneOf(company.maya, {
+    prepare: (page) => page.route(`${PANEL_URL}/**`, (route) => route.abort()),
+  });
   await expect(app.rows('conversation')).toHaveCount(1);
   await app.tab('Profile').click();
   await app.toggle(/^Show message text/).click();
@@ -43,13 +55,19 @@ test('with an unreachable gateway, alerts still follow the toggles, and a tap fr
   await company.customerWrites('In silence');
   await expect(app.rows('conversation', 'In silence')).toBeVisible();
   expect((await app.handset()).chimes).toBe(1);
-  await eventually(() => read(`agents/${company.maya.id}/preferences/current`)).toEqual({ showPreviews: true, messageAlerts: false });
+  await eventually(() => read(`agents/${company.maya.id}/preferences/current`)).toEqual({
+    showPreviews: true,
+    messageAlerts: false,
+  });
 
   await app.page.goto(`${APP_URL}?tapped=conversation ${id}`);
   await expect(app.message('In silence')).toBeVisible();
 });
 
-test('"Can I be reached?" is offered after the first sign-in, tells the truth, and fixes what it can', async ({ company, phoneOf }) => {
+test('"Can I be reached?" is offered after the first sign-in, tells the truth, and fixes what it can', async ({
+  company,
+  phoneOf,
+}) => {
   const app = await phoneOf(company.maya, { query: '?no-gateway' });
   await app.setHandset({ refused: ['notifications', 'callingAccount'] });
   await app.tab('Profile').click();

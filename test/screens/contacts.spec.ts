@@ -6,9 +6,20 @@ test('acceptance 2: a new contact appears in the list, and "len" finds it', asyn
   const app = await phoneOf(company.maya);
   await app.addContact('Lena Ortiz', '+15550101');
   await expect(app.rows('contact')).toHaveText([/Lena Ortiz\+15550101/]);
-  await company.addContacts({ name: 'Zoë Müller-Łącka', phones: ['+442079460958'], handles: [{ channel: 'social', address: '@zm.rides' }] });
+  await company.addContacts({
+    name: 'Zoë Müller-Łącka',
+    phones: ['+442079460958'],
+    handles: [{ channel: 'social', address: '@zm.rides' }],
+  });
 
-  const searches = { len: 'Lena', 'ZOE lack': 'Zoë', '555-0101': 'Lena', '020 7946 0958': 'Zoë', 'ORT': 'Lena', '@zm.ri': 'Zoë' };
+  const searches = {
+    len: 'Lena',
+    'ZOE lack': 'Zoë',
+    '555-0101': 'Lena',
+    '020 7946 0958': 'Zoë',
+    ORT: 'Lena',
+    '@zm.ri': 'Zoë',
+  };
   for (const [typed, name] of Object.entries(searches)) {
     await app.field('Search contacts').fill(typed);
     await expect(app.rows('contact')).toHaveText([new RegExp(name)]);
@@ -17,7 +28,10 @@ test('acceptance 2: a new contact appears in the list, and "len" finds it', asyn
   await expect(app.text('No matches')).toBeVisible();
 });
 
-test('acceptance 3: a second contact with the same number shows "Contact already exists", with a link', async ({ company, phoneOf }) => {
+test('acceptance 3: a second contact with the same number shows "Contact already exists", with a link', async ({
+  company,
+  phoneOf,
+}) => {
   const app = await phoneOf(company.maya);
   await app.addContact('Lena Ortiz', '+15550101');
   await app.addContact('Someone Else', '+15550101');
@@ -36,7 +50,10 @@ test('acceptance 3: a second contact with the same number shows "Contact already
   await expect(app.rows('contact')).toHaveCount(1);
 });
 
-test('two agents who add one number at once make one contact, which only its owner can edit', async ({ company, phoneOf }) => {
+test('two agents who add one number at once make one contact, which only its owner can edit', async ({
+  company,
+  phoneOf,
+}) => {
   const agents = [company.maya, company.tomas];
   const apps = await Promise.all(agents.map((agent) => phoneOf(agent)));
   await inARace(apps, (app, index) => app.addContact('Amara', ['(415) 555-0132', '+1 415.555.0132'][index]));
@@ -49,7 +66,10 @@ test('two agents who add one number at once make one contact, which only its own
   expect(await company.all('contacts')).toHaveLength(1);
 });
 
-test('a contact is messaged, renamed and deleted, and its history follows and then shows the number', async ({ company, phoneOf }) => {
+test('a contact is messaged, renamed and deleted, and its history follows and then shows the number', async ({
+  company,
+  phoneOf,
+}) => {
   await company.addContacts({ name: LENA.name, phones: [LENA.address], email: 'lena@example.com' });
   await company.pbxReports('call.ringing', { callId: 'c', from: LENA.address, extension: '101' });
   await company.pbxReports('call.ended', { callId: 'c', answeredBy: '101', durationSec: 75 });

@@ -2,7 +2,10 @@ import { inARace } from '../support/app';
 import { LENA, minutesAgo, read } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
 
-test('a message arrives live, the agent takes it and replies, and the ticks follow the receipts', async ({ company, phoneOf }) => {
+test('a message arrives live, the agent takes it and replies, and the ticks follow the receipts', async ({
+  company,
+  phoneOf,
+}) => {
   const app = await phoneOf(company.maya);
   await app.radio('Unassigned').click();
   await company.customerWrites('Earlier', { channel: 'sms', ...minutesAgo(24 * 60) });
@@ -22,7 +25,11 @@ test('a message arrives live, the agent takes it and replies, and the ticks foll
   await app.send('  It ships today 🚲  ');
   await eventually(company.platform.texts).toEqual(['It ships today 🚲']);
   await expect(app.message('It ships today')).toHaveText([/Sent$/]);
-  await company.post('message.status', { conversationId, messageId: company.platform.replies[0].messageId, status: 'read' });
+  await company.post('message.status', {
+    conversationId,
+    messageId: company.platform.replies[0].messageId,
+    status: 'read',
+  });
   await expect(app.message('It ships today')).toHaveText([/Read$/]);
 
   await app.tap('Back');
@@ -31,7 +38,10 @@ test('a message arrives live, the agent takes it and replies, and the ticks foll
   await expect(app.rows('conversation')).toHaveText([/It ships today 🚲SMS$/]);
 });
 
-test('acceptance 5: of two agents who claim at once, one wins and the other is told who', async ({ company, phoneOf }) => {
+test('acceptance 5: of two agents who claim at once, one wins and the other is told who', async ({
+  company,
+  phoneOf,
+}) => {
   const id = await company.customerWrites('Hello');
   const agents = [company.maya, company.tomas];
   const apps = await Promise.all(agents.map((agent) => phoneOf(agent)));
@@ -69,7 +79,10 @@ test('acceptance 11: a closed conversation reopens when the customer writes', as
   expect(await read(`conversations/${id}`)).toMatchObject({ state: 'open' });
 });
 
-test('a reassigned conversation tells its agent, leaves their phone, and spares their draft', async ({ company, phoneOf }) => {
+test('a reassigned conversation tells its agent, leaves their phone, and spares their draft', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya, 'Look', { media: { mimeType: 'image/png', base64: 'AAAA' } });
   const [maya, priya] = await Promise.all([phoneOf(company.maya), phoneOf(company.priya)]);
   await maya.openConversation('Lena Ortiz');
@@ -84,11 +97,16 @@ test('a reassigned conversation tells its agent, leaves their phone, and spares 
 
   await expect(maya.text(/reassigned to a colleague/)).toBeVisible();
   await expect(maya.text('I was about to say')).toBeVisible();
-  await eventually(() => maya.sql('SELECT id FROM conversations UNION SELECT conversation_id FROM threads')).toEqual([]);
+  await eventually(() => maya.sql('SELECT id FROM conversations UNION SELECT conversation_id FROM threads')).toEqual(
+    [],
+  );
   await eventually(() => maya.page.evaluate(() => caches.keys())).toEqual([]);
 });
 
-test('a reply that the platform fails shows why, restores the wait, and goes again on Retry', async ({ company, phoneOf }) => {
+test('a reply that the platform fails shows why, restores the wait, and goes again on Retry', async ({
+  company,
+  phoneOf,
+}) => {
   const conversationId = await company.customerWrites('Hello');
   const app = await phoneOf(company.maya);
   await app.openConversation('Lena Ortiz', 'Unassigned');
@@ -96,15 +114,26 @@ test('a reply that the platform fails shows why, restores the wait, and goes aga
   await expect(app.text(/^Waiting/)).toBeHidden();
   const [{ messageId }] = company.platform.replies;
 
-  await company.post('message.status', { conversationId, messageId, status: 'failed', reason: 'The number is blocked' });
+  await company.post('message.status', {
+    conversationId,
+    messageId,
+    status: 'failed',
+    reason: 'The number is blocked',
+  });
   await expect(app.message('On it')).toContainText('The number is blocked');
   await expect(app.text(/^Waiting/)).toBeVisible();
   await app.tap('Retry');
   await expect(app.message('On it')).toHaveText([/Sent$/]);
-  await eventually(() => company.platform.replies.map(({ webhookId }) => webhookId)).toEqual([`${messageId}_1`, `${messageId}_2`]);
+  await eventually(() => company.platform.replies.map(({ webhookId }) => webhookId)).toEqual([
+    `${messageId}_1`,
+    `${messageId}_2`,
+  ]);
 });
 
-test('a draft survives a restart, a message can be copied, and only web addresses are links', async ({ company, phoneOf }) => {
+test('a draft survives a restart, a message can be copied, and only web addresses are links', async ({
+  company,
+  phoneOf,
+}) => {
   const text = 'See https://example.com/a_(b). Not javascript:alert(1)';
   await company.conversationOf(company.maya, text);
   const app = await phoneOf(company.maya, { permissions: ['clipboard-read', 'clipboard-write'] });
@@ -118,7 +147,10 @@ test('a draft survives a restart, a message can be copied, and only web addresse
   await app.page.evaluate(() => void (window.open = (url) => (window.opened = url)));
   await app.page.getByRole('link').click();
   expect(await app.page.evaluate(() => window.opened)).toBe('https://example.com/a_(b)');
-  await app.message().getByText(/^\d\d:\d\d$/).hover();
+  await app
+    .message()
+    .getByText(/^\d\d:\d\d$/)
+    .hover();
   await app.page.mouse.down();
   await expect(app.text('Copied')).toBeVisible();
   expect(await app.page.evaluate(() => navigator.clipboard.readText())).toBe(text);

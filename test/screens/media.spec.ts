@@ -28,7 +28,10 @@ async function openThread(company, phoneOf, options?) {
   return app;
 }
 
-test('acceptance 7: holding the microphone for 4 seconds sends about 4 seconds that the recipient can play', async ({ company, phoneOf }) => {
+test('acceptance 7: holding the microphone for 4 seconds sends about 4 seconds that the recipient can play', async ({
+  company,
+  phoneOf,
+}) => {
   const app = await openThread(company, phoneOf);
   await holdUntil(app, '0:04');
   await app.page.mouse.up();
@@ -48,7 +51,10 @@ test('acceptance 7: holding the microphone for 4 seconds sends about 4 seconds t
   expect(await app.instrument('microphonesOpen')).toBe(0);
 });
 
-test('acceptance 8: half a second on the microphone sends nothing, and nor does sliding to cancel', async ({ company, phoneOf }) => {
+test('acceptance 8: half a second on the microphone sends nothing, and nor does sliding to cancel', async ({
+  company,
+  phoneOf,
+}) => {
   const app = await openThread(company, phoneOf, withClock());
   const now = Date.now();
   await app.page.clock.setFixedTime(now);
@@ -66,7 +72,10 @@ test('acceptance 8: half a second on the microphone sends nothing, and nor does 
   expect(await app.instrument('microphonesOpen')).toBe(0);
 });
 
-test('a recording made without holding stops at 300 s and is sent, and a refused microphone offers Settings', async ({ company, phoneOf }) => {
+test('a recording made without holding stops at 300 s and is sent, and a refused microphone offers Settings', async ({
+  company,
+  phoneOf,
+}) => {
   const app = await openThread(company, phoneOf, withClock());
   await app.tap('Attach');
   await app.tap(/^Voice message/);
@@ -84,8 +93,14 @@ test('a recording made without holding stops at 300 s and is sent, and a refused
   expect(await app.instrument('microphonesOpened')).toBe(1);
 });
 
-test('a customer’s 300 s message plays with seek and speed, one at a time, and SMS offers no recording', async ({ company, phoneOf }) => {
-  const voice = (seconds: number) => ({ channel: 'sms', media: { mimeType: 'audio/wav', base64: wavFile(seconds, sine(330)).toString('base64') } });
+test('a customer’s 300 s message plays with seek and speed, one at a time, and SMS offers no recording', async ({
+  company,
+  phoneOf,
+}) => {
+  const voice = (seconds: number) => ({
+    channel: 'sms',
+    media: { mimeType: 'audio/wav', base64: wavFile(seconds, sine(330)).toString('base64') },
+  });
   await company.conversationOf(company.maya, 'Long', voice(300));
   await company.customerWrites('Short', voice(40));
   const app = await phoneOf(company.maya);
@@ -94,7 +109,9 @@ test('a customer’s 300 s message plays with seek and speed, one at a time, and
 
   await long.getByLabel('Play voice message').click();
   await expect(long).toContainText(/0:0\d \/ 5:00/);
-  await eventually(async () => (await long.getByTestId('waveform').locator('div').first().boundingBox()).height).toBeGreaterThan(10);
+  await eventually(
+    async () => (await long.getByTestId('waveform').locator('div').first().boundingBox()).height,
+  ).toBeGreaterThan(10);
   await long.getByRole('slider').click();
   await expect(long).toContainText(/2:[34]\d \/ 5:00/);
   await long.getByLabel('Speed 1×').click();
@@ -106,19 +123,31 @@ test('a customer’s 300 s message plays with seek and speed, one at a time, and
   await expect(app.button(MICROPHONE).or(app.button('Attach'))).toHaveCount(0);
 });
 
-test('photos and files go both ways up to 5 MB, and a larger one is refused before sending', async ({ company, phoneOf }) => {
+test('photos and files go both ways up to 5 MB, and a larger one is refused before sending', async ({
+  company,
+  phoneOf,
+}) => {
   const photo = readFileSync('assets/icon.png');
   const largest = randomBytes(MAX_MEDIA_BYTES);
   const app = await openThread(company, phoneOf);
-  await attach(app, /^File/, { name: 'big.pdf', mimeType: 'application/pdf', buffer: Buffer.concat([largest, Buffer.of(0)]) });
+  await attach(app, /^File/, {
+    name: 'big.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.concat([largest, Buffer.of(0)]),
+  });
   await expect(app.text('This file is over the 5 MB limit')).toBeVisible();
   await attach(app, /^Photo/, { name: 'bike.png', mimeType: 'image/png', buffer: photo });
   await attach(app, /^File/, { name: 'manual.pdf', mimeType: 'application/pdf', buffer: largest });
 
-  await eventually(() => company.platform.replies.map(({ media }) => media.fileName)).toEqual(['bike.png', 'manual.pdf']);
+  await eventually(() => company.platform.replies.map(({ media }) => media.fileName)).toEqual([
+    'bike.png',
+    'manual.pdf',
+  ]);
   expect(Buffer.from(company.platform.replies[1].media.base64, 'base64').equals(largest)).toBe(true);
 
-  await company.customerWrites('Receipt', { media: { mimeType: 'text/plain', fileName: 'receipt.txt', base64: btoa('Paid') } });
+  await company.customerWrites('Receipt', {
+    media: { mimeType: 'text/plain', fileName: 'receipt.txt', base64: btoa('Paid') },
+  });
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(/^receipt\.txt/)]);
   expect(readFileSync(await download.path(), 'utf8')).toBe('Paid');
   await company.customerWrites('The scratch', { media: { mimeType: 'image/png', base64: photo.toString('base64') } });

@@ -2,7 +2,10 @@ import { restartOffline, withClock } from '../support/app';
 import { read } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
 
-test('acceptance 6: a message sent in airplane mode fails, waits for Retry, and is then sent once', async ({ company, phoneOf }) => {
+test('acceptance 6: a message sent in airplane mode fails, waits for Retry, and is then sent once', async ({
+  company,
+  phoneOf,
+}) => {
   const id = await company.conversationOf(company.maya);
   const app = await phoneOf(company.maya);
   await app.openConversation('Lena Ortiz');
@@ -20,7 +23,10 @@ test('acceptance 6: a message sent in airplane mode fails, waits for Retry, and 
   expect((await company.messages(id)).filter(({ direction }) => direction === 'out')).toHaveLength(1);
 });
 
-test('on a silently dead link a message fails after 15 s, and does not slip out when the link returns', async ({ company, phoneOf }) => {
+test('on a silently dead link a message fails after 15 s, and does not slip out when the link returns', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya);
   const app = await phoneOf(company.maya, withClock());
   await app.openConversation('Lena Ortiz');
@@ -37,7 +43,10 @@ test('on a silently dead link a message fails after 15 s, and does not slip out 
   await eventually(company.platform.texts).toEqual(['Next']);
 });
 
-test('a message whose acknowledgement was lost shows as sent once the server turns out to have it', async ({ company, phoneOf }) => {
+test('a message whose acknowledgement was lost shows as sent once the server turns out to have it', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya);
   const app = await phoneOf(company.maya);
   await app.openConversation('Lena Ortiz');
@@ -48,9 +57,15 @@ test('a message whose acknowledgement was lost shows as sent once the server tur
   await eventually(() => app.sql('SELECT id FROM unsent_replies')).toEqual([]);
 });
 
-test('a cold start without a network opens the cache, and writes made there survive a kill and replay', async ({ company, phoneOf }) => {
+test('a cold start without a network opens the cache, and writes made there survive a kill and replay', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya, 'Never opened on this phone');
-  const free = await company.customerWrites('Anyone?', { channel: 'webchat', from: { name: 'Dev Patel', address: 'v1' } });
+  const free = await company.customerWrites('Anyone?', {
+    channel: 'webchat',
+    from: { name: 'Dev Patel', address: 'v1' },
+  });
   const app = await phoneOf(company.maya);
   await eventually(() => app.sql('SELECT conversation_id FROM threads')).toHaveLength(2);
 
@@ -75,8 +90,14 @@ test('a cold start without a network opens the cache, and writes made there surv
   await eventually(() => read(`conversations/${free}`)).toMatchObject({ assigneeId: company.maya.id });
   await app.tab('Inbox').click();
   await app.tap('Review');
-  await expect(app.dialog('Did not go through')).toContainText(/Contact already exists[^]*Lena again[^]*Prefers mornings/);
-  expect((await company.all('contacts')).map(({ name }) => name).sort()).toEqual(['Dev Patel', 'Lena Ortiz', 'Sam Porter']);
+  await expect(app.dialog('Did not go through')).toContainText(
+    /Contact already exists[^]*Lena again[^]*Prefers mornings/,
+  );
+  expect((await company.all('contacts')).map(({ name }) => name).sort()).toEqual([
+    'Dev Patel',
+    'Lena Ortiz',
+    'Sam Porter',
+  ]);
 });
 
 test('a connection that stalled in the background is replaced when the app resumes', async ({ company, phoneOf }) => {
@@ -89,12 +110,17 @@ test('a connection that stalled in the background is replaced when the app resum
       const [born, response] = [generation, await realFetch(...args)];
       if (!response.url.includes('/Listen/channel')) return response;
       const gate = (pass) => (born === generation ? pass() : new Promise(() => {}));
-      const stream = new TransformStream({ transform: (chunk, out) => gate(() => out.enqueue(chunk)), flush: () => gate(() => {}) });
+      const stream = new TransformStream({
+        transform: (chunk, out) => gate(() => out.enqueue(chunk)),
+        flush: () => gate(() => {}),
+      });
       return new Response(response.body.pipeThrough(stream), response);
     };
   }
   await company.conversationOf(company.maya);
-  const app = await phoneOf(company.maya, { prepare: (page) => Promise.all([page.clock.install(), page.addInitScript(stallable)]) });
+  const app = await phoneOf(company.maya, {
+    prepare: (page) => Promise.all([page.clock.install(), page.addInitScript(stallable)]),
+  });
   await eventually(() => app.sql('SELECT conversation_id FROM threads')).toHaveLength(1);
   await app.setHandset({ screen: 'home' });
   await app.page.evaluate(() => window.stall());

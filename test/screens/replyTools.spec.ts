@@ -2,7 +2,10 @@ import { setTemplate } from '../../scripts/admin/workspaces';
 import { minutesAgo } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
 
-test('a quick reply belongs to its author, and a colleague uses it with the name filled in', async ({ company, phoneOf }) => {
+test('a quick reply belongs to its author, and a colleague uses it with the name filled in', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.tomas);
   const [maya, tomas] = await Promise.all([phoneOf(company.maya), phoneOf(company.tomas)]);
   await maya.tab('Profile').click();
@@ -29,7 +32,10 @@ test('a quick reply belongs to its author, and a colleague uses it with the name
   await expect(tomas.text('No quick replies yet')).toBeVisible();
 });
 
-test('inbox search finds by name, number, handle and message text, but not a colleague’s conversation', async ({ company, phoneOf }) => {
+test('inbox search finds by name, number, handle and message text, but not a colleague’s conversation', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya, 'The dérailleur is bent');
   await company.customerWrites('Can you help?');
   await company.customerWrites('Hi', { channel: 'social', from: { name: 'Zoë Martin', address: '@zm.rides' } });
@@ -37,7 +43,12 @@ test('inbox search finds by name, number, handle and message text, but not a col
   const app = await phoneOf(company.maya);
   await eventually(() => app.sql('SELECT conversation_id FROM threads')).toHaveLength(2);
 
-  const searches = { zoe: /Zoë/, '555 0101': /Lena.*Can you help/, '@zm': /Zoë/, DERAILLEUR: /Lena.*The dérailleur is bent/ };
+  const searches = {
+    zoe: /Zoë/,
+    '555 0101': /Lena.*Can you help/,
+    '@zm': /Zoë/,
+    DERAILLEUR: /Lena.*The dérailleur is bent/,
+  };
   for (const [typed, row] of Object.entries(searches)) {
     await app.field('Search conversations').fill(typed);
     await expect(app.rows('conversation')).toHaveText([row]);
@@ -46,7 +57,10 @@ test('inbox search finds by name, number, handle and message text, but not a col
   await expect(app.text('No matches')).toBeVisible();
 });
 
-test('past WhatsApp’s 24 hours the composer offers other ways, then templates, until the customer writes', async ({ company, phoneOf }) => {
+test('past WhatsApp’s 24 hours the composer offers other ways, then templates, until the customer writes', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya, 'Is it in stock?', minutesAgo(24 * 60 + 1));
   const app = await phoneOf(company.maya);
   await app.openConversation('Lena Ortiz');
@@ -65,7 +79,9 @@ test('past WhatsApp’s 24 hours the composer offers other ways, then templates,
   await app.field('Blank 1').fill('frame');
   await app.tap('Send template');
   await expect(app.message('Your frame is in stock.')).toHaveText([/Sent$/]);
-  await eventually(() => company.platform.replies).toMatchObject([{ template: { name: 'in_stock', language: 'en', parameters: ['frame'] } }]);
+  await eventually(() => company.platform.replies).toMatchObject([
+    { template: { name: 'in_stock', language: 'en', parameters: ['frame'] } },
+  ]);
   expect(company.platform.texts()).toEqual([undefined]);
 
   await company.customerWrites('Great');

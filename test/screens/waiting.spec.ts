@@ -4,9 +4,16 @@ import { MINUTE } from '../../src/domain/limits';
 import { minutesAgo, read } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
 
-const from = (name: string, minutes: number) => ({ channel: 'webchat', from: { name, address: name }, ...minutesAgo(minutes) });
+const from = (name: string, minutes: number) => ({
+  channel: 'webchat',
+  from: { name, address: name },
+  ...minutesAgo(minutes),
+});
 
-test('rows show the wait against the target, longest first, and neither reading nor a note ends it', async ({ company, phoneOf }) => {
+test('rows show the wait against the target, longest first, and neither reading nor a note ends it', async ({
+  company,
+  phoneOf,
+}) => {
   const { maya } = company;
   await updateWorkspace(company.id, { replyTarget: 20 });
   await company.agentReplies(maya, await company.conversationOf(maya, 'Hi', from('Answered', 40)), 'Hello');
@@ -34,11 +41,18 @@ test('rows show the wait against the target, longest first, and neither reading 
   await expect(app.text(/^Overdue/)).toBeHidden();
   await app.choose('Release to Unassigned');
   await expect(app.text(/^Maya Chen released the conversation/)).toBeVisible();
-  expect(await read(`conversations/${id}`)).toMatchObject({ state: 'unassigned', waitingSince: null, lastPreview: 'Second' });
+  expect(await read(`conversations/${id}`)).toMatchObject({
+    state: 'unassigned',
+    waitingSince: null,
+    lastPreview: 'Second',
+  });
   expect(company.platform.texts()).toEqual(['Hello']);
 });
 
-test('a supervisor sees who is waiting, reassigns from the Team view, and is alerted past the target', async ({ company, phoneOf }) => {
+test('a supervisor sees who is waiting, reassigns from the Team view, and is alerted past the target', async ({
+  company,
+  phoneOf,
+}) => {
   await company.conversationOf(company.maya, 'Hi', from('Grace', 10));
   await company.conversationOf(company.maya, 'Hi', from('Dev', 2));
   await company.pbxReports('call.ringing', { callId: 'c', from: '+14155550199' });
@@ -57,7 +71,10 @@ test('a supervisor sees who is waiting, reassigns from the Team view, and is ale
 
   await sweepWorkspace(company.id, Date.now() + 6 * MINUTE);
   await expect(app.button(/^Unassigned 1 waiting/)).toBeVisible();
-  await eventually(async () => (await app.handset()).notifications[0]).toMatchObject({ title: 'Grace', body: 'Waiting over 15 min for a reply' });
+  await eventually(async () => (await app.handset()).notifications[0]).toMatchObject({
+    title: 'Grace',
+    body: 'Waiting over 15 min for a reply',
+  });
 
   await app.tap('Back');
   await app.tab('Phone').click();

@@ -17,10 +17,9 @@ test('a mistake gets one clear line and a non-zero exit, after the project is na
     admin(`pbx password 101 -w ${company.id}`, '\n'),
   ]);
   expect(results.map(({ code, stderr }) => [code, stderr])).toEqual(
-    ['Workspace not found: nowhere', 'Extension 101 belongs to Maya Chen', 'Standard input held no secret'].map((message) => [
-      1,
-      `Project: demo-hailwell (emulators)\nError: ${message}\n`,
-    ]),
+    ['Workspace not found: nowhere', 'Extension 101 belongs to Maya Chen', 'Standard input held no secret'].map(
+      (message) => [1, `Project: demo-hailwell (emulators)\nError: ${message}\n`],
+    ),
   );
 });
 
@@ -33,17 +32,24 @@ test('running a step twice changes nothing more', async ({ company }) => {
     await setSupervisor(id, maya.email, true);
     expect(await addAgent(id, { ...maya, email: ` ${maya.email.toUpperCase()} ` })).toBe(maya.id);
   }
-  expect(await describeWorkspace(id)).toMatch(/Larkspur Cycles\nCountry +DE\nReply target +5 minutes\nTemplates +hello \(en\)\n/);
+  expect(await describeWorkspace(id)).toMatch(
+    /Larkspur Cycles\nCountry +DE\nReply target +5 minutes\nTemplates +hello \(en\)\n/,
+  );
   expect(await describeWorkspace(id)).not.toMatch(/whsec_|development-/);
   expect((await listAgents(id)).match(/\w+$/gm)).toEqual(['supervisor', 'supervisor', 'agent']);
   expect(Object.keys(await read(`workspaces/${id}`)).sort()).toEqual(['defaultCountry', 'name', 'sipDomain']);
 });
 
-test('importing twice a file with a byte-order mark, one number in three spellings and a bad row makes one contact', async ({ company }, info) => {
+test('importing twice a file with a byte-order mark, one number in three spellings and a bad row makes one contact', async ({
+  company,
+}, info) => {
   const conversationId = await company.customerWrites('Hello', { from: { address: '+14155550132' } });
   await callAs(company.priya, 'changeContact', { type: 'delete', contactId: (await company.all('contacts'))[0].id });
   const file = info.outputPath('contacts.csv');
-  writeFileSync(file, '\ufeffName,Phone\nAmara,(415) 555-0132\nAmara O.,+1 415 555 0132\nA. Okafor,415.555.0132\nBad,1.55501E+10\n');
+  writeFileSync(
+    file,
+    '\ufeffName,Phone\nAmara,(415) 555-0132\nAmara O.,+1 415 555 0132\nA. Okafor,415.555.0132\nBad,1.55501E+10\n',
+  );
   const run = async (flags = '') => (await admin(`contacts import ${file} --workspace ${company.id} ${flags}`)).stdout;
 
   expect(await run('--dry-run')).toContain('Would import 1 contact, leaving out 3 rows');
@@ -63,16 +69,25 @@ test('erasing a customer removes every trace of them and nothing of anyone else'
   const kept = await company.customerWrites('Someone else', { from: { name: 'Sam', address: '+14155550199' } });
   await company.pbxReports('call.ringing', { callId: 'c', from: LENA.address });
   await company.pbxReports('call.ended', { callId: 'c' });
-  await eventually(async () => (await company.all('notifications')).filter(({ kind }) => kind === 'message')).toHaveLength(3);
+  await eventually(async () =>
+    (await company.all('notifications')).filter(({ kind }) => kind === 'message'),
+  ).toHaveLength(3);
   const [photo] = await company.messages(id);
 
   const erase = () => eraseCustomer({ id: company.id, defaultCountry: 'US' }, '555-0101');
   expect(await erase()).toEqual({ contacts: 1, conversations: 2, calls: 1 });
   expect(await erase()).toEqual({ contacts: 0, conversations: 0, calls: 0 });
 
-  const left = await Promise.all(['contacts', 'conversations', 'callRecords', 'callBacks', 'pbxCalls', 'notifications'].map(company.all));
-  expect(JSON.stringify([left, await rowsOf(db().collection(`workspaces/${company.id}/numbers`))])).not.toMatch(/Lena|5550101/);
-  expect([...(await company.messages(id)), ...(await rowsOf(db().collection(`conversations/${id}/messages/${photo.id}/media`)))]).toEqual([]);
+  const left = await Promise.all(
+    ['contacts', 'conversations', 'callRecords', 'callBacks', 'pbxCalls', 'notifications'].map(company.all),
+  );
+  expect(JSON.stringify([left, await rowsOf(db().collection(`workspaces/${company.id}/numbers`))])).not.toMatch(
+    /Lena|5550101/,
+  );
+  expect([
+    ...(await company.messages(id)),
+    ...(await rowsOf(db().collection(`conversations/${id}/messages/${photo.id}/media`))),
+  ]).toEqual([]);
   expect(await company.messages(kept)).toHaveLength(1);
 });
 
@@ -83,5 +98,7 @@ test('the check says what is wrong with the platform and the PBX', async ({ comp
   company.platform.secret = newChannelSecret();
   const { code, stdout } = await admin(`check -w ${company.id}`);
   expect(code).toBe(1);
-  expect(stdout).toMatch(/Platform: .*401: it does not hold this workspace's secret\nPBX: The PBX at ws:.* cannot be used/);
+  expect(stdout).toMatch(
+    /Platform: .*401: it does not hold this workspace's secret\nPBX: The PBX at ws:.* cannot be used/,
+  );
 });

@@ -11,12 +11,23 @@ const recipients = async (company, matches: (alert) => boolean) =>
     .map(({ recipientId }) => company.agents.find(({ id }) => id === recipientId).extension)
     .sort();
 
-test('a message alerts its assignee or the Available agents, and supervisors only when none of those is present', async ({ company }) => {
+test('a message alerts its assignee or the Available agents, and supervisors only when none of those is present', async ({
+  company,
+}) => {
   const { maya, tomas } = company;
   let count = 0;
   async function alerted(assigneeId: string | null) {
     const id = `c${++count}`;
-    const conversation = { id, workspaceId: company.id, assigneeId, channel: 'sms', address: '68849', contactName: null, inboundCount: 1, lastPreview: 'Secret' };
+    const conversation = {
+      id,
+      workspaceId: company.id,
+      assigneeId,
+      channel: 'sms',
+      address: '68849',
+      contactName: null,
+      inboundCount: 1,
+      lastPreview: 'Secret',
+    };
     await Promise.all([alertOfMessage(conversation, 'm'), alertOfMessage(conversation, 'm')]);
     return recipients(company, ({ conversationId }) => conversationId === id);
   }
@@ -43,7 +54,9 @@ test('registering a push token takes it from the agent who held it', async ({ co
   expect(await read(path(company.tomas))).toEqual({ token: company.id });
 });
 
-test('the sweep marks silent agents without losing their choice, escalates once, and releases from an absent assignee', async ({ company }) => {
+test('the sweep marks silent agents without losing their choice, escalates once, and releases from an absent assignee', async ({
+  company,
+}) => {
   const id = await company.conversationOf(company.maya);
   const start = Date.now();
   async function sweepAt(minutes: number, silentFor: number) {
@@ -58,9 +71,15 @@ test('the sweep marks silent agents without losing their choice, escalates once,
   expect(await read(`agents/${company.maya.id}`)).toMatchObject({ chosenStatus: 'busy' });
 });
 
-test('the PBX webhook names whom to ring, and records a missed call once without overwriting a phone’s record', async ({ company }) => {
+test('the PBX webhook names whom to ring, and records a missed call once without overwriting a phone’s record', async ({
+  company,
+}) => {
   const { maya, tomas, priya } = company;
-  await Promise.all([company.setStatus(maya, 'available', 0), company.setStatus(tomas, 'away'), company.setStatus(priya, 'busy')]);
+  await Promise.all([
+    company.setStatus(maya, 'available', 0),
+    company.setStatus(tomas, 'away'),
+    company.setStatus(priya, 'busy'),
+  ]);
   const call = { callId: 'PJSIP/trunk-0001', from: LENA.address };
   const ring = async (data) => (await company.pbxReports('call.ringing', data)).json();
 
@@ -70,13 +89,27 @@ test('the PBX webhook names whom to ring, and records a missed call once without
   expect([await ring(call), await ring(call)]).toEqual(Array(2).fill({ extensions: ['101', '102'] }));
 
   const callId = callUuid(call.callId);
-  const declined = { workspaceId: company.id, agentId: tomas.id, callId, number: LENA.address, direction: 'in', result: 'declined', startedAt: new Date(), durationSec: 0 };
-  await db().doc(`callRecords/${callRecordId(tomas.id, callId)}`).set(declined);
+  const declined = {
+    workspaceId: company.id,
+    agentId: tomas.id,
+    callId,
+    number: LENA.address,
+    direction: 'in',
+    result: 'declined',
+    startedAt: new Date(),
+    durationSec: 0,
+  };
+  await db()
+    .doc(`callRecords/${callRecordId(tomas.id, callId)}`)
+    .set(declined);
   await company.pbxReports('call.ended', call);
   await company.pbxReports('call.ended', call);
 
   expect((await company.all('callRecords')).map(({ result }) => result).sort()).toEqual(['declined', 'missed']);
   expect(await company.all('callBacks')).toMatchObject([{ state: 'waiting', missedCount: 1 }]);
-  expect(await recipients(company, (alert) => alert.kind === 'ring' && alert.callId === callId)).toEqual(['101', '102']);
+  expect(await recipients(company, (alert) => alert.kind === 'ring' && alert.callId === callId)).toEqual([
+    '101',
+    '102',
+  ]);
   expect(await recipients(company, ({ kind }) => kind === 'missedCall')).toEqual(['101']);
 });

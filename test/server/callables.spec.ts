@@ -14,7 +14,14 @@ test('each callable lets through exactly the right people', async ({ company }) 
   other.platform.close();
   await removeAgent(other.id, other.tomas.email);
   await db().doc(`agents/${other.tomas.id}`).update({ workspaceId: company.id, isSupervisor: true });
-  const people = { signedOut: null, outsider: other.priya, removed: other.tomas, colleague: company.tomas, owner: company.maya, supervisor: company.priya };
+  const people = {
+    signedOut: null,
+    outsider: other.priya,
+    removed: other.tomas,
+    colleague: company.tomas,
+    owner: company.maya,
+    supervisor: company.priya,
+  };
 
   const conversationId = await company.conversationOf(company.maya);
   const [{ id: contactId }] = await company.all('contacts');
@@ -45,7 +52,9 @@ test('each callable lets through exactly the right people', async ({ company }) 
   }
 });
 
-test('Message on a contact starts one conversation, names its holder, and reopens it for whoever asks', async ({ company }) => {
+test('Message on a contact starts one conversation, names its holder, and reopens it for whoever asks', async ({
+  company,
+}) => {
   await company.addContacts({ name: LENA.name, phones: [LENA.address] });
   const [{ id: contactId }] = await company.all('contacts');
   const open = (agent, handle = WHATSAPP) => callAs(agent, 'openConversation', { contactId, handle });
@@ -60,7 +69,9 @@ test('Message on a contact starts one conversation, names its holder, and reopen
   expect(await read(`conversations/${conversationId}`)).toMatchObject({ state: 'open', assigneeId: company.tomas.id });
 });
 
-test('SIP credentials come as stored passwords too, with TURN, and never for an unencrypted address', async ({ company }) => {
+test('SIP credentials come as stored passwords too, with TURN, and never for an unencrypted address', async ({
+  company,
+}) => {
   await reconfigurePbx(company.id, { credentials: 'password', turn: ['turn:127.0.0.1:3478'] });
   await setPbxSecret(company.id, 'turn', 'relay');
   expect((await callAs(company.maya, 'sipCredentials')).error.message).toMatch(/no credentials for extension 101/);

@@ -12,7 +12,8 @@ import { expect, test } from '../support/fixtures';
 
 test('a random day against the emulators leaves no customer unanswered', async ({ company }) => {
   test.slow();
-  const threadOf = (address: string) => conversationRefFor({ id: company.id, defaultCountry: 'US' }, { channel: 'whatsapp', address });
+  const threadOf = (address: string) =>
+    conversationRefFor({ id: company.id, defaultCountry: 'US' }, { channel: 'whatsapp', address });
   const load = (schema, ref) => ref.get().then((snapshot) => (snapshot.exists ? parse(schema, snapshot) : undefined));
   const receipt = (customer: string, messageId: string, status: string) =>
     company.post('message.status', { conversationId: threadOf(customer).id, messageId, status });
@@ -27,7 +28,8 @@ test('a random day against the emulators leaves no customer unanswered', async (
     callBack: (customer) => load(callBackSchema, callBacks().doc(idFor(company.id, customer))),
     change: (customer, agent, change) => company.change(company.agents[agent], threadOf(customer).id, change),
     fail: (customer, messageId) => receipt(customer, messageId, 'failed'),
-    supervisorWasAlerted: async ({ id, waitingSince }) => Boolean(await read(`notifications/${idFor(company.priya.id, `overdue ${id} ${waitingSince}`)}`)),
+    supervisorWasAlerted: async ({ id, waitingSince }) =>
+      Boolean(await read(`notifications/${idFor(company.priya.id, `overdue ${id} ${waitingSince}`)}`)),
 
     async write(address: string) {
       const sentAt = new Date();
@@ -43,13 +45,25 @@ test('a random day against the emulators leaves no customer unanswered', async (
 
     async call(number: string, answered: boolean) {
       const startedAt = Date.now();
-      const record = { workspaceId: company.id, callId: randomUUID(), contactId: 'known', number, direction: 'in', startedAt, durationSec: 0 };
+      const record = {
+        workspaceId: company.id,
+        callId: randomUUID(),
+        contactId: 'known',
+        number,
+        direction: 'in',
+        startedAt,
+        durationSec: 0,
+      };
       await followCallRecord({ ...record, result: answered ? 'answered' : 'missed' });
       return startedAt;
     },
 
     async sweep(now: number, heartbeats) {
-      await Promise.all(heartbeats.map((beat, index) => company.setStatus(company.agents[index], beat.chosenStatus, beat.statusUpdatedAt)));
+      await Promise.all(
+        heartbeats.map((beat, index) =>
+          company.setStatus(company.agents[index], beat.chosenStatus, beat.statusUpdatedAt),
+        ),
+      );
       await sweepWorkspace(company.id, now);
       ahead = 0;
     },

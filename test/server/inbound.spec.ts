@@ -14,7 +14,9 @@ const close = (seenCount: number) => ({ type: 'close', seenCount, withoutReply: 
 
 test('five messages from a new sender, each posted four times at once, are stored once each', async ({ company }) => {
   const messages = [1, 2, 3, 4, 5].map((n) => hello({ id: `wamid./${n}`, text: `Message ${n}` }));
-  const answers = await Promise.all([...messages, ...messages, ...messages, ...messages].map((data) => company.post('message.received', data)));
+  const answers = await Promise.all(
+    [...messages, ...messages, ...messages, ...messages].map((data) => company.post('message.received', data)),
+  );
   expect(answers.map(({ status }) => status)).toEqual(Array(20).fill(200));
 
   expect(await company.all('contacts')).toMatchObject([{ name: LENA.name, phones: [LENA.address], createdBy: null }]);
@@ -25,10 +27,16 @@ test('five messages from a new sender, each posted four times at once, are store
 
 test('a bad signature, a bad body and an oversized body are refused, and store nothing', async ({ company }) => {
   const send = (body: string) =>
-    fetch(functionUrl(`channelWebhook/${company.id}`), { method: 'POST', body, headers: signedHeaders([company.channelSecret], 'id', body) });
+    fetch(functionUrl(`channelWebhook/${company.id}`), {
+      method: 'POST',
+      body,
+      headers: signedHeaders([company.channelSecret], 'id', body),
+    });
   const refusal = async (data) => (await (await company.post('message.received', data)).json()).error;
 
-  expect((await postChannelEvent({ ...company, channelSecret: newChannelSecret() }, 'message.received', hello())).status).toBe(401);
+  expect(
+    (await postChannelEvent({ ...company, channelSecret: newChannelSecret() }, 'message.received', hello())).status,
+  ).toBe(401);
   expect((await postChannelEvent({ ...company, id: 'nobody' }, 'message.received', hello())).status).toBe(401);
   expect((await send('{"type": ')).status).toBe(400);
   expect((await send('[]')).status).toBe(400);
@@ -41,7 +49,9 @@ test('a bad signature, a bad body and an oversized body are refused, and store n
 
 test('5 MB of media is kept whole, and what cannot be kept leaves a placeholder', async ({ company }) => {
   const bytes = randomBytes(MAX_MEDIA_BYTES + 1);
-  const media = (content: Buffer) => ({ media: { mimeType: 'application/pdf', fileName: 'manual.pdf', base64: content.toString('base64') } });
+  const media = (content: Buffer) => ({
+    media: { mimeType: 'application/pdf', fileName: 'manual.pdf', base64: content.toString('base64') },
+  });
   const id = await company.customerWrites(undefined, media(bytes.subarray(1)));
   await company.customerWrites('And the big one', media(bytes));
   await company.customerWrites(undefined, { location: { lat: 1 } });
@@ -58,7 +68,9 @@ test('5 MB of media is kept whole, and what cannot be kept leaves a placeholder'
   expect(Buffer.concat(chunks.map((chunk) => chunk.bytes)).equals(bytes.subarray(1))).toBe(true);
 });
 
-test('senders are matched to contacts however their channel spells them, and answered as they wrote', async ({ company }) => {
+test('senders are matched to contacts however their channel spells them, and answered as they wrote', async ({
+  company,
+}) => {
   await company.addContacts(
     { name: 'Bruno', phones: ['+5531988888888'] },
     { name: 'Ximena', phones: ['+525512345678'] },
@@ -92,9 +104,17 @@ test('a late or future-dated message moves the summary neither back nor ahead', 
 test('a Close that races an inbound message never buries it', async ({ company }) => {
   const id = await company.conversationOf(company.maya);
   for (let seen = 1; seen <= 6; seen++) {
-    const closing = () => company.change(company.maya, id, close(seen)).catch((error) => expect(error.message).toMatch(/written again/));
-    await Promise.all([receiveMessage(company.id, hello()), seen % 2 ? closing() : read(`conversations/${id}`).then(closing)]);
-    await eventually(() => read(`conversations/${id}`)).toMatchObject({ state: 'open', inboundCount: seen + 1, waitingSince: expect.anything() });
+    const closing = () =>
+      company.change(company.maya, id, close(seen)).catch((error) => expect(error.message).toMatch(/written again/));
+    await Promise.all([
+      receiveMessage(company.id, hello()),
+      seen % 2 ? closing() : read(`conversations/${id}`).then(closing),
+    ]);
+    await eventually(() => read(`conversations/${id}`)).toMatchObject({
+      state: 'open',
+      inboundCount: seen + 1,
+      waitingSince: expect.anything(),
+    });
   }
 });
 

@@ -3,21 +3,36 @@ import { expect, test } from '@playwright/test';
 import * as firestore from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 import { HOST, PORTS } from '../../dev/addresses';
-import { CALL, callRecord, chunk, contact, DOCUMENTS, internal, MEMBERS, PEOPLE, quickReply, reply } from './rulesWorld';
+import {
+  CALL,
+  callRecord,
+  chunk,
+  contact,
+  DOCUMENTS,
+  internal,
+  MEMBERS,
+  PEOPLE,
+  quickReply,
+  reply,
+} from './rulesWorld';
 
 const { collection, doc, getDoc, getDocs, query, serverTimestamp, where, writeBatch } = firestore;
 
 const get = (path: string) => (db) => getDoc(doc(db, path));
-const list = (path: string, equal = {}) => (db) =>
-  getDocs(query(collection(db, path), ...Object.entries(equal).map(([field, value]) => where(field, '==', value))));
+const list =
+  (path: string, equal = {}) =>
+  (db) =>
+    getDocs(query(collection(db, path), ...Object.entries(equal).map(([field, value]) => where(field, '==', value))));
 
 /** Each step is [method, path, data]. The path and the data may depend on who is acting. */
-const together = (...steps) => (db, me: string) => {
-  const batch = writeBatch(db);
-  const as = (value) => (typeof value === 'function' ? value(me) : value);
-  for (const [method, path, data] of steps) batch[method](doc(db, as(path)), as(data));
-  return batch.commit();
-};
+const together =
+  (...steps) =>
+  (db, me: string) => {
+    const batch = writeBatch(db);
+    const as = (value) => (typeof value === 'function' ? value(me) : value);
+    for (const [method, path, data] of steps) batch[method](doc(db, as(path)), as(data));
+    return batch.commit();
+  };
 const set = (path, data) => together(['set', path, data]);
 const update = (path, data) => together(['update', path, data]);
 const remove = (path) => together(['delete', path]);
@@ -30,14 +45,30 @@ const NUMBER = 'workspaces/acme/numbers/+15550101';
 const NEW_NUMBER = ['set', 'workspaces/acme/numbers/+15550102', { contactId: 'new' }];
 
 const beat = (fields = {}) => ({ status: 'busy', chosenStatus: 'busy', statusUpdatedAt: serverTimestamp(), ...fields });
-const self = (path = '') => (me: string) => `agents/${me}${path}`;
+const self =
+  (path = '') =>
+  (me: string) =>
+    `agents/${me}${path}`;
 const token = (fields = {}) => ({ token: 'u', deviceModel: null, updatedAt: serverTimestamp(), ...fields });
 const claim = (id: string) => ['update', `conversations/${id}`, (me) => ({ state: 'open', assigneeId: me })];
-const adds = (id: string, make, content?) => ['set', `conversations/${id}/messages/new`, (me) => make(me, id, content?.(me))];
-const says = (fields: object, id = 'open') => together(adds(id, reply, () => ({ kind: 'text', text: 'Hi', ...fields })));
-const file = (size: number, id = 'open') => adds(id, reply, () => ({ kind: 'file', media: { mimeType: 'text/plain', size } }));
+const adds = (id: string, make, content?) => [
+  'set',
+  `conversations/${id}/messages/new`,
+  (me) => make(me, id, content?.(me)),
+];
+const says = (fields: object, id = 'open') =>
+  together(adds(id, reply, () => ({ kind: 'text', text: 'Hi', ...fields })));
+const file = (size: number, id = 'open') =>
+  adds(id, reply, () => ({ kind: 'file', media: { mimeType: 'text/plain', size } }));
 const voice = (durationSec: number) =>
-  together(adds('open', reply, () => ({ kind: 'audio', durationSec, audioUrl: 'conversations/open/messages/new/media', media: { mimeType: 'audio/mp4', size: 9 } })));
+  together(
+    adds('open', reply, () => ({
+      kind: 'audio',
+      durationSec,
+      audioUrl: 'conversations/open/messages/new/media',
+      media: { mimeType: 'audio/mp4', size: 9 },
+    })),
+  );
 const took = adds('unassigned', internal, (me) => ({ kind: 'assignment', assigneeId: me }));
 
 /** For each kind of document: what is tried, and exactly who succeeds. */
@@ -61,23 +92,23 @@ const TABLE = {
     ['heartbeat after removal', update('agents/removed', beat()), NOBODY],
     ['heartbeat by the phone’s clock', update(self(), beat({ statusUpdatedAt: new Date(0) })), NOBODY],
     ['an unknown status', update(self(), beat({ status: 'lunch' })), NOBODY],
-    ...Object.entries({ isSupervisor: true, active: false, extension: '1', workspaceId: 'other', authUserId: 'x' }).map(([field, value]) => [
-      `write ${field}`,
-      update('agents/owner', beat({ [field]: value })),
-      NOBODY,
-    ]),
+    ...Object.entries({ isSupervisor: true, active: false, extension: '1', workspaceId: 'other', authUserId: 'x' }).map(
+      ([field, value]) => [`write ${field}`, update('agents/owner', beat({ [field]: value })), NOBODY],
+    ),
     ['create', set('agents/new', beat()), NOBODY],
     ['delete', remove('agents/owner'), NOBODY],
   ],
   'an agent’s own documents': [
-    ...Object.entries({ 'pushTokens/current': token(), 'preferences/current': { showPreviews: true }, 'readMarkers/open': { seenCount: 2 } }).flatMap(
-      ([path, data]) => [
-        [`read ${path}`, get(`agents/owner/${path}`), OWNER],
-        [`write ${path}`, set(`agents/owner/${path}`, data), OWNER],
-        [`write ${path} after removal`, set(`agents/removed/${path}`, data), NOBODY],
-        [`an extra field in ${path}`, set(self(`/${path}`), { ...data, extra: 1 }), NOBODY],
-      ],
-    ),
+    ...Object.entries({
+      'pushTokens/current': token(),
+      'preferences/current': { showPreviews: true },
+      'readMarkers/open': { seenCount: 2 },
+    }).flatMap(([path, data]) => [
+      [`read ${path}`, get(`agents/owner/${path}`), OWNER],
+      [`write ${path}`, set(`agents/owner/${path}`, data), OWNER],
+      [`write ${path} after removal`, set(`agents/removed/${path}`, data), NOBODY],
+      [`an extra field in ${path}`, set(self(`/${path}`), { ...data, extra: 1 }), NOBODY],
+    ]),
     ['delete the token', remove('agents/owner/pushTokens/current'), OWNER],
     ['a huge token', set(self('/pushTokens/current'), token({ token: 'x'.repeat(1401) })), NOBODY],
     ['a mistyped preference', set(self('/preferences/current'), { showPreviews: 'yes' }), NOBODY],
@@ -86,7 +117,11 @@ const TABLE = {
     ['list', list('contacts', OURS), MEMBERS],
     ['create', together(['set', 'contacts/new', (me) => contact(me, { phones: ['+15550102'] })], NEW_NUMBER), MEMBERS],
     ['create in the owner’s name', set('contacts/new', contact('owner')), OWNER],
-    ['create without reserving the number', set('contacts/new', (me) => contact(me, { phones: ['+15550102'] })), NOBODY],
+    [
+      'create without reserving the number',
+      set('contacts/new', (me) => contact(me, { phones: ['+15550102'] })),
+      NOBODY,
+    ],
     ['create with a taken number', set('contacts/new', (me) => contact(me, { phones: ['+15550101'] })), NOBODY],
     ['create without a name', set('contacts/new', (me) => contact(me, { name: '' })), NOBODY],
     ['edit', set('contacts/owned', (me) => contact(me, { phones: ['+15550101'], name: 'L' })), OWNER],
@@ -100,7 +135,14 @@ const TABLE = {
   'number reservations': [
     ['get', get(NUMBER), MEMBERS],
     ['create alone', together(NEW_NUMBER), NOBODY],
-    ['take over', together(['set', 'contacts/new', (me) => contact(me, { phones: ['+15550101'] })], ['set', NUMBER, { contactId: 'new' }]), NOBODY],
+    [
+      'take over',
+      together(
+        ['set', 'contacts/new', (me) => contact(me, { phones: ['+15550101'] })],
+        ['set', NUMBER, { contactId: 'new' }],
+      ),
+      NOBODY,
+    ],
     ['delete alone', remove(NUMBER), NOBODY],
     ['drop with an edit', together(['set', 'contacts/owned', (me) => contact(me)], ['delete', NUMBER]), OWNER],
   ],
@@ -118,7 +160,11 @@ const TABLE = {
     ['release', update('conversations/open', { state: 'unassigned', assigneeId: null }), OWNER],
     ['close', update('conversations/open', { state: 'closed' }), OWNER],
     ['close on a waiting customer', update('conversations/waiting', { state: 'closed' }), NOBODY],
-    ...['lastMessageAt', 'lastPreview', 'unreadBy', 'waitingSince'].map((field) => [`write ${field}`, update('conversations/waiting', { [field]: null }), NOBODY]),
+    ...['lastMessageAt', 'lastPreview', 'unreadBy', 'waitingSince'].map((field) => [
+      `write ${field}`,
+      update('conversations/waiting', { [field]: null }),
+      NOBODY,
+    ]),
     ['create', set('conversations/new', (me) => ({ ...OURS, state: 'open', assigneeId: me })), NOBODY],
     ['delete', remove('conversations/open'), NOBODY],
   ],
@@ -144,7 +190,7 @@ const TABLE = {
   media: [
     ['read', list('conversations/open/messages/sent/media'), READERS],
     ['send', together(file(9), ['set', 'conversations/open/messages/new/media/0', chunk(9)]), OWNER],
-    ['send more than declared', together(file(9), ['set', 'conversations/open/messages/new/media/0', chunk(10)]), NOBODY],
+    ['upload past 5 MB', set('conversations/open/messages/new/media/5', chunk(742_881)), NOBODY],
     ['declare over 5 MB', together(file(5 * 1024 * 1024 + 1)), NOBODY],
     ['send by SMS', together(file(9, 'sms')), NOBODY],
     ['add to a sent message', set('conversations/open/messages/sent/media/0', chunk(9)), NOBODY],
@@ -170,8 +216,19 @@ const TABLE = {
   ],
   'call records': [
     ['list', list('callRecords', OURS), MEMBERS],
-    ['write their own', set((me) => `callRecords/${me}_${CALL}`, (me) => callRecord(me)), MEMBERS],
-    ['write over the PBX’s version', set(`callRecords/owner_${CALL}`, (me) => callRecord(me, { result: 'declined' })), OWNER],
+    [
+      'write their own',
+      set(
+        (me) => `callRecords/${me}_${CALL}`,
+        (me) => callRecord(me),
+      ),
+      MEMBERS,
+    ],
+    [
+      'write over the PBX’s version',
+      set(`callRecords/owner_${CALL}`, (me) => callRecord(me, { result: 'declined' })),
+      OWNER,
+    ],
     ['an unknown result', set(`callRecords/owner_${CALL}`, callRecord('owner', { result: 'great' })), NOBODY],
     ['delete', remove(`callRecords/owner_${CALL}`), NOBODY],
   ],
@@ -198,9 +255,14 @@ test.beforeAll(async () => {
   firestore.setLogLevel('silent');
   // A project of its own, where no trigger runs.
   const rules = readFileSync('firestore.rules', 'utf8');
-  environment = await initializeTestEnvironment({ projectId: 'demo-rules', firestore: { host: HOST, port: PORTS.firestore, rules } });
+  environment = await initializeTestEnvironment({
+    projectId: 'demo-rules',
+    firestore: { host: HOST, port: PORTS.firestore, rules },
+  });
   for (const person of PEOPLE) {
-    clients[person] = (person === 'signedOut' ? environment.unauthenticatedContext() : environment.authenticatedContext(person)).firestore();
+    clients[person] = (
+      person === 'signedOut' ? environment.unauthenticatedContext() : environment.authenticatedContext(person)
+    ).firestore();
   }
   await reset();
 });

@@ -6,8 +6,22 @@ export const MEMBERS = ['owner', 'colleague', 'supervisor'];
 export const CALL = '00000000-0000-0000-0000-000000000001';
 
 const workspaceId = 'acme';
-const agent = (fields = {}) => ({ workspaceId, active: true, isSupervisor: false, status: 'away', chosenStatus: 'away', ...fields });
-const conversation = (state: string, assigneeId: string | null, fields = {}) => ({ workspaceId, channel: 'whatsapp', state, assigneeId, waitingSince: null, ...fields });
+const agent = (fields = {}) => ({
+  workspaceId,
+  active: true,
+  isSupervisor: false,
+  status: 'away',
+  chosenStatus: 'away',
+  ...fields,
+});
+const conversation = (state: string, assigneeId: string | null, fields = {}) => ({
+  workspaceId,
+  channel: 'whatsapp',
+  state,
+  assigneeId,
+  waitingSince: null,
+  ...fields,
+});
 
 export const contact = (createdBy: string | null, fields = {}) => ({
   workspaceId,
@@ -24,7 +38,12 @@ export const contact = (createdBy: string | null, fields = {}) => ({
   ...fields,
 });
 
-const authored = (authorId: string, conversationId: string) => ({ authorId, conversationId, clientId: 'new', sentAt: serverTimestamp() });
+const authored = (authorId: string, conversationId: string) => ({
+  authorId,
+  conversationId,
+  clientId: 'new',
+  sentAt: serverTimestamp(),
+});
 
 export const reply = (me: string, conversationId: string, content: object = { kind: 'text', text: 'Hi' }) => ({
   ...authored(me, conversationId),
@@ -54,7 +73,13 @@ export const callRecord = (agentId: string, fields = {}) => ({
   ...fields,
 });
 
-export const quickReply = (authorId: string, fields = {}) => ({ workspaceId, authorId, shortcut: 'hi', text: 'Hello', ...fields });
+export const quickReply = (authorId: string, fields = {}) => ({
+  workspaceId,
+  authorId,
+  shortcut: 'hi',
+  text: 'Hello',
+  ...fields,
+});
 export const chunk = (size: number) => ({ bytes: Bytes.fromUint8Array(new Uint8Array(size)) });
 
 export const DOCUMENTS = {

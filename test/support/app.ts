@@ -123,8 +123,13 @@ export async function inARace(apps: App[], act: (app: App, index: number) => Pro
 export async function restartOffline(app: App) {
   await app.page.context().route(`${APP_URL}/**`, async (route) => {
     const response = await fetch(route.request().url());
-    await route.fulfill({ contentType: response.headers.get('content-type'), body: Buffer.from(await response.arrayBuffer()) });
+    await route.fulfill({
+      contentType: response.headers.get('content-type'),
+      body: Buffer.from(await response.arrayBuffer()),
+    });
   });
+  // Chromium takes a page served this way for a public one.
+  await app.page.context().grantPermissions(['local-network-access']);
   await app.setOffline(true);
   await app.page.reload();
 }

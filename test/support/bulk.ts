@@ -6,7 +6,8 @@ import { MINUTE } from '../../src/domain/limits';
 import { db, type Company } from './company';
 
 const FIRST_NAMES = 'Ada Bruno Chloé Dmitri Esi Farid Greta Hiro Inès Jonas'.split(' ');
-const setTriggers = (action: string) => fetch(`http://${HOST}:${PORTS.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
+const setTriggers = (action: string) =>
+  fetch(`http://${HOST}:${PORTS.hub}/functions/${action}BackgroundTriggers`, { method: 'PUT' });
 
 export const customerNumber = (index: number) => ({
   name: `${FIRST_NAMES[index % 10]} Rider ${String(index).padStart(4, '0')}`,
@@ -22,7 +23,11 @@ async function inBatches(count: number, add: (batch, index: number) => void) {
 }
 
 /** Fills a workspace quickly. Conversation 0 is the newest, and has the long thread. */
-export async function fill(company: Company, size: { contacts: number; conversations: number; messages: number }, place = (_index: number) => ({})) {
+export async function fill(
+  company: Company,
+  size: { contacts: number; conversations: number; messages: number },
+  place = (_index: number) => ({}),
+) {
   const workspace = { id: company.id, defaultCountry: 'US' };
   const handleOf = (index: number) => ({ channel: 'sms', address: customerNumber(index).address });
   const now = Date.now();
@@ -30,7 +35,13 @@ export async function fill(company: Company, size: { contacts: number; conversat
   const addMessage = (batch, index: number, age: number) => {
     const conversationId = conversationRefFor(workspace, handleOf(index)).id;
     const text = `Message ${age} ${'of some length '.repeat(age % 5)}`;
-    batch.create(messagesOf(conversationId).doc(), { conversationId, direction: 'in', kind: 'text', text, sentAt: ago(index + age) });
+    batch.create(messagesOf(conversationId).doc(), {
+      conversationId,
+      direction: 'in',
+      kind: 'text',
+      text,
+      sentAt: ago(index + age),
+    });
   };
 
   await setTriggers('disable');

@@ -1,7 +1,11 @@
 import { functionUrl, HOST, PORTS } from '../../dev/addresses';
 
 async function postJson(url: string, body: object, headers = {}) {
-  const options = { method: 'POST', headers: { 'content-type': 'application/json', ...headers }, body: JSON.stringify(body) };
+  const options = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  };
   return (await fetch(url, options)).json();
 }
 

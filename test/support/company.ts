@@ -59,7 +59,10 @@ export async function createCompany(staff = STAFF) {
 
     /** Through the signed webhook. Resolves to the conversation's id. */
     async customerWrites(text: string | undefined, fields = {}): Promise<string> {
-      const response = await company.post('message.received', writtenNow({ channel: 'whatsapp', from: LENA, text, ...fields }));
+      const response = await company.post(
+        'message.received',
+        writtenNow({ channel: 'whatsapp', from: LENA, text, ...fields }),
+      );
       if (!response.ok) throw new Error(`The webhook answered ${response.status}: ${await response.text()}`);
       return (await response.json()).conversationId;
     },
@@ -74,7 +77,9 @@ export async function createCompany(staff = STAFF) {
     async agentReplies(agent, conversationId: string, text: string): Promise<string> {
       const messageId = randomUUID();
       const message = authoredMessage(conversationId, messageId, agent.id, { kind: 'text', text });
-      await messagesOf(conversationId).doc(messageId).create({ ...message, sentAt: FieldValue.serverTimestamp() });
+      await messagesOf(conversationId)
+        .doc(messageId)
+        .create({ ...message, sentAt: FieldValue.serverTimestamp() });
       return messageId;
     },
 
@@ -86,7 +91,9 @@ export async function createCompany(staff = STAFF) {
 
     /** As a heartbeat from the agent's phone at that time. */
     setStatus: (agent, status: string, at = Date.now()) =>
-      db().doc(`agents/${agent.id}`).update({ status, chosenStatus: status, statusUpdatedAt: new Date(at) }),
+      db()
+        .doc(`agents/${agent.id}`)
+        .update({ status, chosenStatus: status, statusUpdatedAt: new Date(at) }),
 
     pbxReports: (type: string, data: object, token = plan.pbxToken) =>
       fetch(functionUrl(`pbxWebhook/${id}`), {

@@ -8,14 +8,10 @@ import { tapCustomersLine } from './wiretap';
 
 export { AGENT_PITCH, CUSTOMER_PITCH };
 
-
-
 export async function startCustomer(workspaceId: string) {
   const [phone, line] = await Promise.all([startCustomerPhone(), tapCustomersLine()]);
   const events: PhoneEvent[] = [];
   phone.onEvent((event) => events.push(event));
-
-  
 
   const customer = {
     ...phone,

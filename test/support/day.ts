@@ -6,7 +6,8 @@ import { Refusal } from '../../src/domain/refusal';
 export const CUSTOMERS = ['+14155550101', '+14155550102', '+14155550103'];
 const TARGET = 15 * MINUTE;
 
-const KINDS = 'writes writes writes claim reply reply replyFails close noReplyNeeded release missedCall answeredCall silent away back wait wait';
+const KINDS =
+  'writes writes writes claim reply reply replyFails close noReplyNeeded release missedCall answeredCall silent away back wait wait';
 
 export const days = fc.array(
   fc.record({
@@ -58,7 +59,9 @@ export async function playDay(day, world, expect) {
 
   async function check(customer: string, now: number) {
     const { thread, missedAt } = ledger[customer];
-    const owedSince = thread.slice(thread.findLastIndex(({ answers }) => answers) + 1).find(({ wroteAt }) => wroteAt)?.wroteAt;
+    const owedSince = thread
+      .slice(thread.findLastIndex(({ answers }) => answers) + 1)
+      .find(({ wroteAt }) => wroteAt)?.wroteAt;
     const [conversation, callBack] = await Promise.all([world.conversation(customer), world.callBack(customer)]);
 
     expect(conversation?.waitingSince ?? undefined).toBe(owedSince);
@@ -80,7 +83,13 @@ export async function playDay(day, world, expect) {
   for (const step of day) {
     await play(step).catch((error) => (error instanceof Refusal ? undefined : Promise.reject(error)));
     const now = world.now();
-    await world.sweep(now, presence.map((kind) => ({ chosenStatus: kind === 'away' ? 'away' : 'available', statusUpdatedAt: kind === 'silent' ? 0 : now })));
+    await world.sweep(
+      now,
+      presence.map((kind) => ({
+        chosenStatus: kind === 'away' ? 'away' : 'available',
+        statusUpdatedAt: kind === 'silent' ? 0 : now,
+      })),
+    );
     await Promise.all(CUSTOMERS.map((customer) => check(customer, now)));
   }
   return overdueSeen;

@@ -17,9 +17,15 @@ export async function cuttableSocket(workspaceId: string) {
   const server = createServer((phone) => {
     if (isCut) return phone.destroy();
     const pbx = connect(SIP_PORTS.webSocket, HOST);
-    for (const [from, to] of [[phone, pbx], [pbx, phone]]) {
+    for (const [from, to] of [
+      [phone, pbx],
+      [pbx, phone],
+    ]) {
       sockets.add(from.setNoDelay());
-      from.on('error', () => {}).on('close', () => sockets.delete(from) && to.destroy()).pipe(to);
+      from
+        .on('error', () => {})
+        .on('close', () => sockets.delete(from) && to.destroy())
+        .pipe(to);
     }
   });
   await once(server.listen(0, HOST).unref(), 'listening');

@@ -13,8 +13,11 @@ export function onWifi() {
 /** Changes the address and reports it to netinfo, as a phone's system does and a desktop browser does not. */
 export async function leaveNetwork(page: Page, subnet: number) {
   changeAddress(subnet);
-  await page.evaluate((type) => {
-    Object.defineProperty(navigator.connection, 'type', { value: type, configurable: true });
-    navigator.connection.dispatchEvent(new Event('change'));
-  }, subnet % 2 ? 'wifi' : 'cellular');
+  await page.evaluate(
+    (type) => {
+      Object.defineProperty(navigator.connection, 'type', { value: type, configurable: true });
+      navigator.connection.dispatchEvent(new Event('change'));
+    },
+    subnet % 2 ? 'wifi' : 'cellular',
+  );
 }

@@ -4,7 +4,9 @@ export function installInstruments() {
   const open = navigator.mediaDevices?.getUserMedia.bind(navigator.mediaDevices);
   if (open) {
     navigator.mediaDevices.getUserMedia = async () => {
-      const stream = await open({ audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false } });
+      const stream = await open({
+        audio: { echoCancellation: false, noiseSuppression: false, autoGainControl: false },
+      });
       microphones.push(...stream.getTracks());
       return stream;
     };
@@ -28,6 +30,7 @@ export function installInstruments() {
   window.instruments = {
     microphonesOpened: () => microphones.length,
     microphonesOpen: () => microphones.filter(({ readyState }) => readyState === 'live').length,
-    pitchHeard: () => Math.max(0, ...[...document.querySelectorAll('audio')].map(({ srcObject }) => pitchOf(srcObject))),
+    pitchHeard: () =>
+      Math.max(0, ...[...document.querySelectorAll('audio')].map(({ srcObject }) => pitchOf(srcObject))),
   };
 }

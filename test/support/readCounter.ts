@@ -10,7 +10,8 @@ function install() {
     const decoder = new TextDecoder();
     const counter = new TransformStream({
       transform(chunk, out) {
-        window.documentsRead += decoder.decode(chunk, { stream: true }).match(/"document(Change|Delete|Remove)"/g)?.length ?? 0;
+        window.documentsRead +=
+          decoder.decode(chunk, { stream: true }).match(/"document(Change|Delete|Remove)"/g)?.length ?? 0;
         out.enqueue(chunk);
       },
     });

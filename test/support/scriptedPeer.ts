@@ -9,10 +9,11 @@ import { MU_LAW, pitchOf } from './pitch';
 export const SCRIPTED_NUMBER = '+15559990000';
 export const SCRIPTED_PITCH = 880;
 
-
 const nearestByte = (sample: number) =>
   MU_LAW.reduce((best, level, byte) => (Math.abs(level - sample) < Math.abs(MU_LAW[best] - sample) ? byte : best), 0);
-const ONE_SECOND = Buffer.from(Array.from({ length: SAMPLE_RATE }, (_, at) => nearestByte(32767 * sine(SCRIPTED_PITCH)(at / SAMPLE_RATE))));
+const ONE_SECOND = Buffer.from(
+  Array.from({ length: SAMPLE_RATE }, (_, at) => nearestByte(32767 * sine(SCRIPTED_PITCH)(at / SAMPLE_RATE))),
+);
 
 /** SIPp runs a scenario from test/calls/scenarios, and a socket here answers each RTP packet with one of a tone. */
 export async function runScenario(name: string, workspaceId: string, keys: Record<string, string> = {}) {
@@ -30,7 +31,16 @@ export async function runScenario(name: string, workspaceId: string, keys: Recor
 
   const allKeys = { domain: sipDomainOf(workspaceId), rtp: String(media.address().port), ...keys };
   const sipp = startProgram('sipp', [
-    ...['-sf', join(ROOT, 'test/calls/scenarios', `${name}.xml`), '-m', '1', '-nostdin', '-timeout', '60s', '-timeout_error'],
+    ...[
+      '-sf',
+      join(ROOT, 'test/calls/scenarios', `${name}.xml`),
+      '-m',
+      '1',
+      '-nostdin',
+      '-timeout',
+      '60s',
+      '-timeout_error',
+    ],
     ...['-i', HOST, '-ci', HOST, '-p', String(SIP_PORTS.script), `${HOST}:${SIP_PORTS.trunk}`],
     ...Object.entries(allKeys).flatMap((pair) => ['-key', ...pair]),
   ]);

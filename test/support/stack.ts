@@ -19,7 +19,8 @@ function ip(...commands: string[]) {
 }
 
 /** Moves the phone to another address, as leaving Wi-Fi would. */
-export const changeAddress = (subnet: number) => ip('address flush dev wifi', `address add 10.77.${subnet}.2/24 dev wifi`);
+export const changeAddress = (subnet: number) =>
+  ip('address flush dev wifi', `address add 10.77.${subnet}.2/24 dev wifi`);
 
 async function rerunInOwnNetwork(): Promise<number> {
   const options = process.getuid() === 0 ? ['--net'] : ['--map-root-user', '--net'];
@@ -38,7 +39,10 @@ async function rerunInOwnNetwork(): Promise<number> {
  * Runs `main` against the emulators, the PBX and an exported build of the app, all in a network namespace of their
  * own. Nothing can leave the machine from there, and `npm run dev` can keep its ports meanwhile.
  */
-export function withStack(main: (pbx: Awaited<ReturnType<typeof startPbx>>) => Promise<number | void>, config?: () => string) {
+export function withStack(
+  main: (pbx: Awaited<ReturnType<typeof startPbx>>) => Promise<number | void>,
+  config?: () => string,
+) {
   runCommand(async () => {
     requirePrograms('firebase', 'java', ...SIP_PROGRAMS, 'sipp', 'unshare', 'ip', 'nft', 'tcpdump');
     browserOptions();

@@ -11,13 +11,19 @@ const LONG_NAME = { name: 'Maximiliane von Hohenzollern-Sigmaringen 🚲🎉', a
 
 /** Walks through every screen and sheet, as an agent and then as a supervisor, stopping at each. */
 export async function tour(app: App, company: Company, customer: Customer, stopAt: (name: string) => Promise<unknown>) {
-  const at = (name: string, landmark) => expect(landmark.first()).toBeVisible().then(() => stopAt(name));
+  const at = (name: string, landmark) =>
+    expect(landmark.first())
+      .toBeVisible()
+      .then(() => stopAt(name));
   const sheet = async (name: string, opener: string | RegExp, title: string, closer = 'Dismiss') => {
     await app.tap(opener);
     await at(name, app.dialog(title));
     await app.tap(closer);
   };
-  const media = (mimeType: string, bytes: Buffer, fields = {}) => ({ from: LONG_NAME, media: { mimeType, base64: bytes.toString('base64'), ...fields } });
+  const media = (mimeType: string, bytes: Buffer, fields = {}) => ({
+    from: LONG_NAME,
+    media: { mimeType, base64: bytes.toString('base64'), ...fields },
+  });
 
   await addSampleData(company.id, company.agents);
   await app.submitSignIn({ ...company.maya, workspaceId: 'larksper' });
@@ -89,9 +95,15 @@ export async function tour(app: App, company: Company, customer: Customer, stopA
   await app.radio('Mine').click();
   await at('empty', app.text('No conversations yet'));
 
-  await company.customerWrites('مرحباً، هل يمكنني تغيير موعد الصيانة إلى يوم السبت؟ 🙏', media('image/png', readFileSync('assets/icon.png')));
+  await company.customerWrites(
+    'مرحباً، هل يمكنني تغيير موعد الصيانة إلى يوم السبت؟ 🙏',
+    media('image/png', readFileSync('assets/icon.png')),
+  );
   await company.customerWrites(undefined, media('audio/wav', wavFile(12, sine(330)), { durationSec: 12 }));
-  await company.customerWrites(`https://example.com/${'a'.repeat(60)}`, media('application/pdf', Buffer.alloc(90_000), { fileName: 'Warranty claim, signed.pdf' }));
+  await company.customerWrites(
+    `https://example.com/${'a'.repeat(60)}`,
+    media('application/pdf', Buffer.alloc(90_000), { fileName: 'Warranty claim, signed.pdf' }),
+  );
   await app.openConversation('Maximiliane', 'Unassigned');
   await at('media', app.button(/^Warranty/));
 }
@@ -100,7 +112,8 @@ export async function tour(app: App, company: Company, customer: Customer, stopA
 export const stillness = (app: App) =>
   app.page.waitForFunction(() => {
     const picture = document.body.innerHTML;
-    window.stillFor = picture === window.lastPicture || document.querySelector('[role=timer]:only-of-type') ? window.stillFor + 1 : 0;
+    window.stillFor =
+      picture === window.lastPicture || document.querySelector('[role=timer]:only-of-type') ? window.stillFor + 1 : 0;
     window.lastPicture = picture;
     return window.stillFor >= 3;
   });

@@ -12,7 +12,17 @@ const RECORD = 16 + FRAME;
 /** Decodes the RTP that reaches the customer's phone. baresip's own recorder stops for good at the first hold. */
 export async function tapCustomersLine() {
   const filter = `udp dst portrange ${CUSTOMER_MEDIA_PORTS} and len == ${FRAME}`;
-  const tcpdump = spawn(findProgram('tcpdump'), ['-i', 'lo', '-Z', 'root', '--immediate-mode', '-U', '-w', '-', filter]);
+  const tcpdump = spawn(findProgram('tcpdump'), [
+    '-i',
+    'lo',
+    '-Z',
+    'root',
+    '--immediate-mode',
+    '-U',
+    '-w',
+    '-',
+    filter,
+  ]);
   let samples: number[] = [];
   let unread = Buffer.alloc(RECORD - CAPTURE_HEADER);
   tcpdump.stdout.on('data', (chunk) => {

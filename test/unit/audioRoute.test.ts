@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { nextRouting, startRouting, wantedRoute } from '../../src/domain/audioRoute';
 
-const devices = (worn: string[], current = null) => ({ type: 'devices', available: ['earpiece', 'speaker', ...worn], current });
+const devices = (worn: string[], current = null) => ({
+  type: 'devices',
+  available: ['earpiece', 'speaker', ...worn],
+  current,
+});
 
 test('the route is always one the device has, and never the speaker unless the agent chose it', () => {
   const event = fc.oneof(

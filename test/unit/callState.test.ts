@@ -6,14 +6,21 @@ import { keepCallRecords } from '../../src/calls/records';
 import { Refusal } from '../../src/domain/refusal';
 import { createEmitter, createStore } from '../../src/lib/store';
 import { startPresence } from '../../src/sync/presence';
-import { createServerClock } from '../../src/sync/serverClock';
+
 import { CALL_ID, fakeLeg, fakeMicrophones, offer, settle } from '../fakes/calling';
 
 jest.mock('../../src/api/agents', () => ({ sendHeartbeat: jest.fn(async () => {}) }));
 jest.useFakeTimers();
 
 async function start() {
-  const world = { legs: [], records: [], ended: [], seen: new Set(), microphoneWorks: true, microphones: fakeMicrophones() };
+  const world = {
+    legs: [],
+    records: [],
+    ended: [],
+    seen: new Set(),
+    microphoneWorks: true,
+    microphones: fakeMicrophones(),
+  };
   const newLeg = () => world.legs[world.legs.push(fakeLeg()) - 1];
   const phone = createPhone({
     place: newLeg,
@@ -26,7 +33,7 @@ async function start() {
     local: { documents: { get: async () => undefined, set: async () => {} } },
     network: { online: createStore(true), onRenewed: createEmitter().listen },
     agent: createStore({ chosenStatus: 'away' }),
-    clock: createServerClock(),
+    clock: { fromPhoneTime: (time: number) => time },
   };
   const onCall = createStore(false);
   phone.calls.listen((calls) => {
@@ -39,7 +46,8 @@ async function start() {
 }
 
 const END_REASONS = ['peerHungUp', 'unanswered', 'answeredElsewhere', 'busy', 'dropped', 'unreachable'];
-const KINDS = 'dial invite invite push withdraw answer answer answered answered hangUp mute hold transfer consult complete health ended newPeer microphone time';
+const KINDS =
+  'dial invite invite push withdraw answer answer answered answered hangUp mute hold transfer consult complete health ended newPeer microphone time';
 const events = fc.array(
   fc.record({ kind: fc.constantFrom(...KINDS.split(' ')), pick: fc.nat(5), on: fc.boolean(), settles: fc.boolean() }),
   { minLength: 5, maxLength: 40 },
@@ -60,7 +68,10 @@ test('in any order of events, every call ends once with one record, frees the mi
         legs.forEach(({ transfer }) => transfer.mockResolvedValue(on));
         const actions = {
           dial: () => phone.dial('+15550101'),
-          invite: () => isNew && invited.add(pick) && phone.receiveInvite(incoming, Object.assign(world.newLeg(), { isIncoming: true })),
+          invite: () =>
+            isNew &&
+            invited.add(pick) &&
+            phone.receiveInvite(incoming, Object.assign(world.newLeg(), { isIncoming: true })),
           push: () => phone.announce(incoming),
           withdraw: () => phone.withdraw(incoming.id, on),
           answer: () => phone.answer(id),
@@ -71,7 +82,9 @@ test('in any order of events, every call ends once with one record, frees the mi
           transfer: () => phone.transferBlind(id, '102'),
           consult: () => phone.dial('102', id),
           complete: () => phone.completeTransfer(id),
-          health: () => phone.calls.get().every((call) => call.answeredAt) && leg?.emit({ type: 'health', reconnecting: on, weak: !on }),
+          health: () =>
+            phone.calls.get().every((call) => call.answeredAt) &&
+            leg?.emit({ type: 'health', reconnecting: on, weak: !on }),
           ended: () => leg?.emit({ type: 'ended', reason: END_REASONS[pick] }),
           newPeer: () => leg?.emit({ type: 'newPeer', number: '103', name: null }),
           microphone: () => (world.microphoneWorks = on),
@@ -122,5 +135,8 @@ test('a queue may offer a missed call again, under the same record', async () =>
     if (reason === 'peerHungUp') leg.emit({ type: 'answered' });
     leg.emit({ type: 'ended', reason });
   }
-  expect(records).toMatchObject([{ id: `maya_${CALL_ID}`, result: 'missed' }, { id: `maya_${CALL_ID}`, result: 'answered' }]);
+  expect(records).toMatchObject([
+    { id: `maya_${CALL_ID}`, result: 'missed' },
+    { id: `maya_${CALL_ID}`, result: 'answered' },
+  ]);
 });

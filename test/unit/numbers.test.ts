@@ -26,8 +26,17 @@ test.each([
 ])('dialling %j is refused', (typed, message) => expect(() => planDial(typed, 'US', [])).toThrow(message));
 
 test('extensions and codes are dialled as typed, and an emergency number unless it is an extension', () => {
-  expect(['101', '*97', '*21*555#'].map((typed) => planDial(typed, 'US', []).number)).toEqual(['101', '*97', '*21*555#']);
-  expect(['112', '9 1 1', '999', '000'].map((typed) => planDial(typed, 'US', ['112']).emergency)).toEqual([false, true, true, true]);
+  expect(['101', '*97', '*21*555#'].map((typed) => planDial(typed, 'US', []).number)).toEqual([
+    '101',
+    '*97',
+    '*21*555#',
+  ]);
+  expect(['112', '9 1 1', '999', '000'].map((typed) => planDial(typed, 'US', ['112']).emergency)).toEqual([
+    false,
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('a withheld number reads "Private number"', () => expect(showNumber('')).toBe('Private number'));

@@ -14,10 +14,13 @@ const PAIRS = [
   ...['accentFill', 'successFill', 'dangerFill'].map((fill) => ['onFill', fill]),
 ];
 
-test.each(Object.entries({ LIGHT, DARK, IN_CALL }))('every text colour of %s meets WCAG AA on its grounds', (_, palette) => {
-  const weak = PAIRS.filter((pair) => {
-    const [darker, lighter] = pair.map((role) => luminance(palette[role]) + 0.05).sort();
-    return lighter / darker < 4.5;
-  });
-  expect(weak).toEqual([]);
-});
+test.each(Object.entries({ LIGHT, DARK, IN_CALL }))(
+  'every text colour of %s meets WCAG AA on its grounds',
+  (_, palette) => {
+    const weak = PAIRS.filter((pair) => {
+      const [darker, lighter] = pair.map((role) => luminance(palette[role]) + 0.05).sort();
+      return lighter / darker < 4.5;
+    });
+    expect(weak).toEqual([]);
+  },
+);

@@ -10,7 +10,10 @@ import { Refusal } from '../../src/domain/refusal';
 
 jest.useFakeTimers();
 
-const hostile = fc.string({ unit: fc.constantFrom(...'0123456789555 +*#;@<>"%:?', '\r\n', 'sip:', '٣'), maxLength: 12 });
+const hostile = fc.string({
+  unit: fc.constantFrom(...'0123456789555 +*#;@<>"%:?', '\r\n', 'sip:', '٣'),
+  maxLength: 12,
+});
 
 test('a typed number is refused, or becomes nothing but the user part of our own domain', () =>
   fc.assert(
@@ -36,9 +39,19 @@ test('whatever a caller calls themselves, only digits can be dialled back', () =
 
 test('a call is keyed on the PBX’s header, and on the Call-ID without it', () => {
   const read = (headers) =>
-    readOffer({ from: NameAddrHeader.parse('"Anonymous" <sip:anonymous@anonymous.invalid>'), getHeader: (name) => headers[name], hasHeader: (name) => name in headers }, 'US');
+    readOffer(
+      {
+        from: NameAddrHeader.parse('"Anonymous" <sip:anonymous@anonymous.invalid>'),
+        getHeader: (name) => headers[name],
+        hasHeader: (name) => name in headers,
+      },
+      'US',
+    );
   expect(read({ 'Call-ID': 'leg' })).toEqual({ id: callUuid('leg'), number: '', name: null, queue: false });
-  expect(read({ 'Call-ID': 'leg', 'X-Hailwell-Call': '17.4', 'X-Hailwell-Queue': 'a' })).toMatchObject({ id: callUuid('17.4'), queue: true });
+  expect(read({ 'Call-ID': 'leg', 'X-Hailwell-Call': '17.4', 'X-Hailwell-Queue': 'a' })).toMatchObject({
+    id: callUuid('17.4'),
+    queue: true,
+  });
   // The published FNV-1a test vector, since stored records depend on it.
   expect(callUuid('a')).toBe('d228cb69-6f1a-8caf-7891-2b704e4a8964');
 });
@@ -59,7 +72,10 @@ test.each([
   const session = Object.assign(new EventEmitter(), { isEnded: () => false });
   const start = Date.now();
   const ready = jest.fn(() => Date.now() - start);
-  sendWithFirstGoodCandidate(session, urls.map((url) => ({ urls: [url] })));
+  sendWithFirstGoodCandidate(
+    session,
+    urls.map((url) => ({ urls: [url] })),
+  );
   session.emit('icecandidate', { candidate: { candidate: '1 1 udp 1 10.0.0.2 9 typ host' }, ready });
   jest.runAllTimers();
   expect(ready).toHaveLastReturnedWith(delay);
@@ -76,11 +92,16 @@ describe('the media watchdog', () => {
     }).join('');
   }
 
-  test('recovers from 5 s of silence', () => expect(watch((second) => second < 2 || second > 6)).toBe('.....rr.........'));
-  test('gives up 10 s into 12 s of silence', () => expect(watch((second) => second < 2 || second > 13)).toMatch(/^\.{5}r{6}x/));
-  test('accepts a held call that answers only ICE checks', () => expect(watch((second) => second % 3 === 0, 'checks')).toBe('.'.repeat(16)));
+  test('recovers from 5 s of silence', () =>
+    expect(watch((second) => second < 2 || second > 6)).toBe('.....rr.........'));
+  test('gives up 10 s into 12 s of silence', () =>
+    expect(watch((second) => second < 2 || second > 13)).toMatch(/^\.{5}r{6}x/));
+  test('accepts a held call that answers only ICE checks', () =>
+    expect(watch((second) => second % 3 === 0, 'checks')).toBe('.'.repeat(16)));
 
   test.each([{ jitterSec: 0.1 }, { roundTripSec: 0.6 }])('calls %j weak', (reading) => {
-    expect(createMediaWatch(0)({ received: 1, lost: 0, checks: 0, jitterSec: 0, roundTripSec: 0, ...reading }, 0).weak).toBe(true);
+    expect(
+      createMediaWatch(0)({ received: 1, lost: 0, checks: 0, jitterSec: 0, roundTripSec: 0, ...reading }, 0).weak,
+    ).toBe(true);
   });
 });

@@ -56,7 +56,8 @@ describe('the write queue', () => {
 });
 
 describe('replies', () => {
-  const open = async (upload) => openReplies({ table: await table('unsent_replies'), online: createStore(true), upload });
+  const open = async (upload) =>
+    openReplies({ table: await table('unsent_replies'), online: createStore(true), upload });
   const hang = () => jest.fn(() => new Promise(() => {}));
 
   test('fail after exactly 15 s, and Retry reuses the clientId', async () => {

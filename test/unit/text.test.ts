@@ -21,7 +21,9 @@ test.each([
   ['+15550101', 'Hi! Thanks.'],
   ['lena@example.com', 'Hi! Thanks.'],
   [null, 'Hi! Thanks.'],
-])('a quick reply greets %s', (name, greeting) => expect(personalise('Hi {name}! Thanks, {Name}.', name)).toBe(greeting));
+])('a quick reply greets %s', (name, greeting) =>
+  expect(personalise('Hi {name}! Thanks, {Name}.', name)).toBe(greeting),
+);
 
 test('links leave the sentence’s punctuation out, and lose no text', () => {
   const text = '(see www.example.com/a?b=1), or https://example.com/x_(y). tel:1';

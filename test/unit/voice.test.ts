@@ -8,7 +8,13 @@ import { settle } from '../fakes/calling';
 jest.mock('expo-audio', () => ({
   ...jest.requireActual('expo-audio/build/RecordingConstants'),
   setAudioModeAsync: jest.fn(),
-  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), remove: jest.fn(), addListener() {}, setPlaybackRate() {} })),
+  createAudioPlayer: jest.fn(() => ({
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    addListener() {},
+    setPlaybackRate() {},
+  })),
 }));
 jest.useFakeTimers();
 beforeEach(() => jest.clearAllMocks());
@@ -19,7 +25,13 @@ function start() {
   const hasCalls = createStore(false);
   const sound = createSoundOwner(hasCalls);
   // Like Expo's, it reports no length once it has stopped.
-  const recorder = { uri: 'file:///take.m4a', prepareToRecordAsync: jest.fn(), record: jest.fn(), stop: jest.fn(), getStatus: () => ({ durationMillis: 0, metering: -10 }) };
+  const recorder = {
+    uri: 'file:///take.m4a',
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn(),
+    getStatus: () => ({ durationMillis: 0, metering: -10 }),
+  };
   const discard = jest.fn();
   const recording = createVoiceRecording(recorder, sound, discard);
   const recordFor = (milliseconds: number) => recording.start().then(() => settle(milliseconds));
@@ -27,7 +39,12 @@ function start() {
 }
 
 test('phones record mono AAC at 32 kbps', () => {
-  expect(VOICE_FORMAT).toMatchObject({ numberOfChannels: 1, bitRate: 32_000, android: { audioEncoder: 'aac' }, ios: { outputFormat: 'aac ' } });
+  expect(VOICE_FORMAT).toMatchObject({
+    numberOfChannels: 1,
+    bitRate: 32_000,
+    android: { audioEncoder: 'aac' },
+    ios: { outputFormat: 'aac ' },
+  });
 });
 
 test.each([
@@ -41,7 +58,9 @@ test.each([
   expect(recorder.stop).toHaveBeenCalledTimes(held > 300_000 ? 1 : 0);
   const take = await recording.finish();
   await settle();
-  expect(take).toEqual(seconds ? { uri: recorder.uri, mimeType: 'audio/mp4', durationSec: seconds, levels: Array(28).fill(0.8) } : null);
+  expect(take).toEqual(
+    seconds ? { uri: recorder.uri, mimeType: 'audio/mp4', durationSec: seconds, levels: Array(28).fill(0.8) } : null,
+  );
   expect(modes()).toEqual([true, false]);
 });
 

@@ -13,7 +13,8 @@ function createWorld() {
 
   function reconcile(conversation) {
     const lastReply = conversation.replies.findLast(({ delivery }) => GONE_OUT.includes(delivery));
-    conversation.waitingSince = conversation.inbound.find((at) => at > answeredUntil(conversation, lastReply?.at ?? null)) ?? null;
+    conversation.waitingSince =
+      conversation.inbound.find((at) => at > answeredUntil(conversation, lastReply?.at ?? null)) ?? null;
     if (conversation.waitingSince) Object.assign(conversation, placeWhileWaiting(conversation, team));
   }
 
@@ -48,13 +49,23 @@ function createWorld() {
 
     call(customer: string, reached: boolean) {
       const at = edit(customer, (conversation) => reached && (conversation.settledAt = now));
-      callBacks[customer] = { id: `call ${customer}`, ...afterCall({ callId: String(at), at, reached }, callBacks[customer]) };
+      callBacks[customer] = {
+        id: `call ${customer}`,
+        ...afterCall({ callId: String(at), at, reached }, callBacks[customer]),
+      };
       return at;
     },
 
     sweep(_now: number, heartbeats) {
-      const agents = [...heartbeats, { isSupervisor: true }].map((agent, index) => ({ ...agent, id: agentIds[index] ?? 'priya', active: true }));
-      for (const wait of [...Object.values(conversations), ...Object.values(callBacks).filter(({ state }) => state === 'waiting')]) {
+      const agents = [...heartbeats, { isSupervisor: true }].map((agent, index) => ({
+        ...agent,
+        id: agentIds[index] ?? 'priya',
+        active: true,
+      }));
+      for (const wait of [
+        ...Object.values(conversations),
+        ...Object.values(callBacks).filter(({ state }) => state === 'waiting'),
+      ]) {
         const { alertIds, release } = planEscalation(wait, wait.assigneeId ?? null, agents, team, now);
         alerts.push(...alertIds.map((id) => `${id} ${wait.id} ${wait.waitingSince}`));
         if (alertIds.length > 0) wait.escalatedFor = wait.waitingSince;
@@ -75,9 +86,21 @@ test('on any day, every customer who is owed an answer waits with someone, and p
 
 test('reports of calls give the same call-back in any order, however often they repeat', () => {
   // A queue call that one agent declined and another answered, and then perhaps one that nobody did.
-  const answered = [{ callId: 'a', at: 1, reached: false }, { callId: 'b', at: 21, reached: false }, { callId: 'b', at: 20, reached: true }];
-  for (const [reports, state] of [[answered, 'reached'], [[...answered, { callId: 'c', at: 30, reached: false }], 'waiting']]) {
+  const answered = [
+    { callId: 'a', at: 1, reached: false },
+    { callId: 'b', at: 21, reached: false },
+    { callId: 'b', at: 20, reached: true },
+  ];
+  for (const [reports, state] of [
+    [answered, 'reached'],
+    [[...answered, { callId: 'c', at: 30, reached: false }], 'waiting'],
+  ]) {
     const orders = fc.shuffledSubarray([...reports, ...reports], { minLength: 2 * reports.length });
-    fc.assert(fc.property(orders, (order) => order.reduce((before, report) => afterCall(report, before), undefined).state === state));
+    fc.assert(
+      fc.property(
+        orders,
+        (order) => order.reduce((before, report) => afterCall(report, before), undefined).state === state,
+      ),
+    );
   }
 });

@@ -32,6 +32,8 @@ export async function receiveMessage(workspaceId: string, inbound: InboundMessag
     const db = getFirestore();
     const [existing, stored] = await db.getAll(conversationRef, messageRef);
     if (stored?.exists) return;
+    // Ahead of the message, which keeps the contested write small.
+    await Promise.all(splitMedia(bytes).map((chunk, index) => db.doc(`${chunksPath}/${index}`).set({ bytes: chunk })));
 
     const batch = db.batch().create(messageRef, {
       ...content,
@@ -44,8 +46,6 @@ export async function receiveMessage(workspaceId: string, inbound: InboundMessag
       sentAt,
       receivedAt,
     });
-    if (bytes)
-      splitMedia(bytes).forEach((chunk, index) => batch.set(db.doc(`${chunksPath}/${index}`), { bytes: chunk }));
 
     if (!existing?.exists) {
       const contact = await findOrAddSender(batch, workspace, handle, tidy(inbound.from.name, MAX_NAME_LENGTH));

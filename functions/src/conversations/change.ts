@@ -9,8 +9,6 @@ import { noticeAbout, postAlert } from '../alerts/outbox';
 import { conversations, messagesOf, parse, untilUncontested } from '../database';
 import { readTeam } from '../workspace';
 
-
-
 /** Writes a plan, unless the conversation has changed since the snapshot. No actor means the server itself. */
 export async function applyPlan(snapshot: DocumentSnapshot, plan: ChangePlan, actorId: string | null) {
   const before = parse(conversationSchema, snapshot);

@@ -53,4 +53,3 @@ export async function storeContacts(
   }
   await Promise.all(Array.from({ length: BATCHES_AT_ONCE }, work));
 }
-
