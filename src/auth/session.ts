@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { startAlertCentre } from '../alerts/alertCentre';
 import { startBackgroundDelivery } from '../alerts/backgroundDelivery';
-import { ownAgentFeed } from '../api/agents';
+import { findAgent, ownAgentFeed } from '../api/agents';
 import type { Backend, Remote } from '../api/backend';
 import type { Feed } from '../api/feed';
 import { teamFeed, workspaceFeed } from '../api/workspaces';
@@ -9,6 +9,7 @@ import { isEngaged } from '../calls/call';
 import { startCalls } from '../calls/startCalls';
 import type { Agent } from '../domain/agent';
 import { teamSchema, type Workspace } from '../domain/workspace';
+import { bestEffort } from '../lib/async';
 import { createStore, stopAll } from '../lib/store';
 import { createSoundOwner } from '../media/soundOwner';
 import type { Device } from '../native/device';
@@ -60,10 +61,12 @@ export async function startSession(foundation: Foundation, identity: Identity, o
   const agentId = identity.agent.id;
   const remote: Remote = { db: backend.db, call: backend.call, agentId, workspaceId: identity.workspace.id };
   const local = await openLocal(agentId);
+  // A removal cuts every listener off, which can come before the agent's own document has said why.
+  const checkForRemoval = () => bestEffort(findAgent(remote.db, agentId).then((found) => found?.active || onRemoved()));
   const [agent, workspace, team] = await Promise.all([
     followDocument(local, 'agent', profileFeed(remote, identity.agent, onRemoved), identity.agent),
     followDocument(local, 'workspace', workspaceFeed(remote), identity.workspace),
-    followDocument(local, 'team', teamFeed(remote), teamSchema.parse({})),
+    followDocument(local, 'team', teamFeed(remote), teamSchema.parse({}), checkForRemoval),
   ]);
   const context: SessionContext = {
     remote,

@@ -40,5 +40,8 @@ export function countBlanks(templateText: string): number {
 }
 
 export function fillBlanks(templateText: string, parameters: string[]): string {
-  return templateText.replace(BLANK, (blank, position: string) => parameters[Number(position) - 1] || blank);
+  return templateText.replace(
+    BLANK,
+    (_, position: string) => parameters[Number(position) - 1] || `[Blank ${position}]`,
+  );
 }

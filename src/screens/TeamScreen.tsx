@@ -22,6 +22,8 @@ import {
 
 type TotalProps = { label: string; count: number | undefined; oldest: number | null | undefined };
 
+const longestWait = (since: number | null | undefined) => (since ? <WaitTag since={since} /> : null);
+
 function Total({ label, count, oldest }: TotalProps) {
   const { surface, border } = usePalette();
   return (
@@ -36,12 +38,10 @@ function Total({ label, count, oldest }: TotalProps) {
       <Text variant="caption" ink="secondary">
         {label}
       </Text>
-      {oldest ? <WaitTag since={oldest} /> : null}
+      {longestWait(oldest)}
     </Column>
   );
 }
-
-const waitOrChevron = (since: number | null | undefined) => (since ? <WaitTag since={since} /> : <Chevron />);
 
 export function TeamScreen({ navigation }: RouteProps<'Team'>) {
   const { agents, waiting } = useTeamOverview();
@@ -73,7 +73,8 @@ export function TeamScreen({ navigation }: RouteProps<'Team'>) {
             icon={InboxIcon}
             title="Unassigned"
             detail={`${unassigned.length} waiting`}
-            trailing={waitOrChevron(unassigned[0]?.waitingSince)}
+            trailing={<Chevron />}
+            footer={longestWait(unassigned[0]?.waitingSince)}
             onPress={() => navigation.navigate('Workload', {})}
           />
         </Card>
@@ -83,7 +84,8 @@ export function TeamScreen({ navigation }: RouteProps<'Team'>) {
               key={agent.id}
               colleague={agent}
               detail={agent.openCount === undefined ? undefined : `${agent.openCount} open`}
-              trailing={waitOrChevron(agent.waitingSince)}
+              trailing={<Chevron />}
+              footer={longestWait(agent.waitingSince)}
               onPress={() => navigation.navigate('Workload', { agentId: agent.id })}
             />
           ))}

@@ -10,13 +10,10 @@ export async function followDocument<T>(
   key: string,
   feed: Feed<T>,
   initial: T,
+  onDenied = () => {},
 ): Promise<Observable<T> & { stop: Stop }> {
   const store = createStore((await local.documents.get<T>(key)) ?? initial);
   store.listen((value) => bestEffort(local.documents.set(key, value)));
-  // These fail only when the agent has lost access, which ends the session.
-  const { stop } = feed(
-    (value) => store.set(replaceEqualDeep(store.get(), value)),
-    () => {},
-  );
+  const { stop } = feed((value) => store.set(replaceEqualDeep(store.get(), value)), onDenied);
   return { ...store, stop };
 }

@@ -10,7 +10,7 @@ import { bestEffort, createLanes } from '../lib/async';
 import { createEmitter } from '../lib/store';
 import type { SessionContext } from './context';
 
-const MESSAGES_FETCHED = 15;
+export const MESSAGES_FETCHED = 15;
 const FULL_COPY_INTERVAL = 6 * HOUR;
 /** The copy waits for the screen's own reads, and gathers a burst of changes into one fetch. */
 const SETTLE_TIME = SECOND;

@@ -17,7 +17,11 @@ export async function followPreferences({ remote, local }: SessionContext, write
   return {
     get,
     listen,
-    change: (changes: Partial<Preferences>) => writes.add({ kind: 'preferences', changes }),
+    change(changes: Partial<Preferences>) {
+      writes.add({ kind: 'preferences', changes });
+      // The write can leave the queue before the listener has reported it.
+      stored.set({ ...stored.get(), ...changes });
+    },
     stop: stopAll(stored.stop, stored.listen(refresh), writes.entries.listen(refresh)),
   };
 }

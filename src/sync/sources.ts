@@ -12,7 +12,7 @@ import type { Message } from '../domain/message';
 import { longestWaitFirst } from '../domain/waiting';
 import type { SessionContext } from './context';
 import type { Source } from './liveData';
-import type { OfflineCopy } from './offlineCopy';
+import { MESSAGES_FETCHED, type OfflineCopy } from './offlineCopy';
 
 /** The tab badge counts an agent's own conversations, so they are fetched in one go. */
 const OWN_PAGE_SIZE = 100;
@@ -65,7 +65,10 @@ export function createSources({ remote, local }: SessionContext, copy: OfflineCo
     thread: (id: string): Source<Page<Message>> => ({
       key: `thread ${id}`,
       feed: threadFeed(remote, id),
-      load: () => local.conversations.thread(id).then(asPage),
+      async load() {
+        const rows = await local.conversations.thread(id);
+        return rows && { rows, hasMore: rows.length >= MESSAGES_FETCHED };
+      },
       save: ({ rows }) => copy.keepThread(id, rows),
     }),
 

@@ -29,6 +29,7 @@ export type ListItemProps = Pick<TouchProps, 'onPress' | 'role' | 'aria-checked'
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
+  footer?: ReactNode;
   /** Buttons of their own, outside the row's tap area. */
   actions?: ReactNode;
 };
@@ -42,6 +43,7 @@ export function ListItem({
   tone,
   leading,
   trailing,
+  footer,
   actions,
   ...touch
 }: ListItemProps) {
@@ -60,6 +62,7 @@ export function ListItem({
               {detail}
             </Text>
           ) : null}
+          {footer && <Row style={styles.footer}>{footer}</Row>}
         </Column>
         {trailing}
       </Body>
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  footer: { marginTop: space.xs },
   text: { textAlign: 'left' },
   tile: { alignItems: 'center', borderRadius: corner.field, justifyContent: 'center' },
   withActions: { paddingRight: space.sm },

@@ -1,5 +1,5 @@
 import { system } from '../fakes/telephony';
-import { getApp, deleteApp } from 'firebase/app';
+import { getApps, deleteApp } from 'firebase/app';
 import { getApp as getAdminApp, deleteApp as deleteAdminApp } from 'firebase-admin/app';
 import { defineTask } from 'expo-task-manager';
 import BackgroundService from 'react-native-background-actions';
@@ -18,6 +18,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-background-actions', () => ({ start: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-notifications', () => jest.requireActual('../fakes/notifications'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-audio', () => ({
   ...jest.requireActual('expo-audio/build/RecordingConstants'),
@@ -76,6 +77,6 @@ test('the real entry point takes a call from ring to hang-up with no screen moun
     expect([...jest.requireMock('expo-secure-store').items]).toEqual([]);
   } finally {
     company.platform.close();
-    await Promise.all([customer.stop(), deleteApp(getApp()), deleteAdminApp(getAdminApp())]);
+    await Promise.all([customer.stop(), ...getApps().map(deleteApp), deleteAdminApp(getAdminApp())]);
   }
 }, 180_000);

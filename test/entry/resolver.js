@@ -2,5 +2,5 @@
 module.exports = (name, options) =>
   options.defaultResolver(
     name,
-    /firestore|grpc/.test(name) ? { ...options, conditions: ['node', 'require'] } : options,
+    /firestore|grpc|^uuid/.test(name) ? { ...options, conditions: ['node', 'require'] } : options,
   );

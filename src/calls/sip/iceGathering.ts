@@ -13,7 +13,8 @@ export function sendWithFirstGoodCandidate(session: RTCSession, servers: RTCIceS
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   session.on('icecandidate', ({ candidate, ready }) => {
-    if (candidate.candidate.includes(` typ ${wanted}`)) ready();
+    // A TCP candidate appears even for an address that has just gone.
+    if (new RegExp(` udp .* typ ${wanted}`, 'i').test(candidate.candidate)) ready();
     else timer ??= setTimeout(() => session.isEnded() || ready(), hasTurn ? TURN_PATIENCE : STUN_PATIENCE);
   });
   // Each ICE restart gathers anew.

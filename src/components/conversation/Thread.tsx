@@ -28,14 +28,18 @@ const keyOf = ({ key }: ThreadItem) => key;
 const typeOf = (item: ThreadItem) =>
   item.type === 'message' ? `${item.message.direction} ${item.message.kind}` : item.type;
 
-const isFarFromEnd = ({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent) =>
-  contentSize.height - contentOffset.y > 1.5 * layoutMeasurement.height;
-
 export function Thread({ conversation }: { conversation: Conversation }) {
   const { items, status, loadOlder, retry } = useThread(conversation);
   const list = useRef<FlashListRef<ThreadItem>>(null);
   const [isScrolledUp, setScrolledUp] = useState(false);
   const toLatest = () => list.current?.scrollToEnd({ animated: false });
+
+  // `onStartReached` also fires while the list is still finding its bottom, and would load page after page.
+  function followScroll({ contentSize, contentOffset: { y }, layoutMeasurement: { height } }: NativeScrollEvent) {
+    const isReading = contentSize.height - y > 1.5 * height;
+    setScrolledUp(isReading);
+    if (isReading && y < height) loadOlder();
+  }
 
   // The agent's own message comes into view wherever they had scrolled to.
   const last = items.at(-1);
@@ -57,9 +61,7 @@ export function Thread({ conversation }: { conversation: Conversation }) {
           keyExtractor={keyOf}
           getItemType={typeOf}
           maintainVisibleContentPosition={FROM_THE_BOTTOM}
-          onStartReached={loadOlder}
-          onStartReachedThreshold={0.5}
-          onScroll={({ nativeEvent }) => setScrolledUp(isFarFromEnd(nativeEvent))}
+          onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
           // The keyboard and a growing composer both shrink the list.
           onLayout={() => isScrolledUp || toLatest()}
           keyboardShouldPersistTaps="handled"

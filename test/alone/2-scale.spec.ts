@@ -54,7 +54,7 @@ test('with 5,000 contacts, 2,000 conversations and 5,000 messages, screens read 
     expect(await renderedAgain(app, 'message')).toEqual([expect.stringContaining('More news')]);
   });
 
-  await test.step('older messages load without a jump', async () => {
+  await test.step('neither older messages nor a new one move what is being read', async () => {
     const held = [];
     await app.page.route(/Listen\/channel/, (route) =>
       route.request().method() === 'POST' ? held.push(route) : route.continue(),
@@ -71,6 +71,10 @@ test('with 5,000 contacts, 2,000 conversations and 5,000 messages, screens read 
     await expect(app.message(/^Message 28 /)).toBeVisible();
     await eventually(async () => Math.abs((await oldest.boundingBox()).y - y)).toBeLessThan(2);
     await readsAtMost(2);
+
+    await company.customerWrites('While you read', { channel: 'sms', from: customerNumber(0) });
+    await eventually(() => app.sql("SELECT 1 FROM threads WHERE search_text LIKE '%while you read%'")).toHaveLength(1);
+    await eventually(async () => Math.abs((await oldest.boundingBox()).y - y)).toBeLessThan(2);
     await app.tap('Go to the latest message');
     await expect(app.message('More news')).toBeInViewport();
     await app.tap('Back');
