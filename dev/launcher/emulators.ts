@@ -10,7 +10,7 @@ export const runSweep = () => fetch(functionUrl('sweep-0'), { method: 'POST' });
 
 async function functionsLoaded() {
   for (let tries = 0; tries < 600; tries++) {
-    if ((await runSweep()).ok) return;
+    if ((await runSweep().catch(() => null))?.ok) return;
     await sleep(200);
   }
   throw new Error('The functions did not load. See build/logs/firebase.log.');

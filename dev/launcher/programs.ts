@@ -106,7 +106,6 @@ export function startProgram(name: string, args: string[], env: Record<string, s
   running.add(program);
   return program;
 }
-export type Program = ReturnType<typeof startProgram>;
 
 /** Runs a command's main function. However it ends, everything that it started is stopped. */
 export function runCommand(main: () => Promise<number | void>): void {

@@ -28,7 +28,7 @@ export function idFor(...parts: string[]): string {
   return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 32);
 }
 
-export const hasStatus = (error: unknown, ...statuses: GrpcStatus[]) =>
+const hasStatus = (error: unknown, ...statuses: GrpcStatus[]) =>
   statuses.includes((error as { code: GrpcStatus }).code);
 
 /** For `create().catch(...)`, where a repeated event finds its work done. */

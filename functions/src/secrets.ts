@@ -38,7 +38,6 @@ const pbxSchema = z.object({
   turnSecret: orNull(z.string()),
   tokenHash: orNull(z.string()),
 });
-export type PbxSettings = z.infer<typeof pbxSchema>;
 
 export const platformRef = (workspaceId: string) => workspaces().doc(`${workspaceId}/secrets/platform`);
 export const pbxRef = (workspaceId: string) => workspaces().doc(`${workspaceId}/secrets/pbx`);

@@ -5,6 +5,7 @@ import { resultOf } from '../calls/records';
 import type { ChosenStatus, Preferences } from '../domain/agent';
 import { hearsOf, messageAlert, type Alert, type AlertContent } from '../domain/alert';
 import { filterScope, unreadFor, type Conversation } from '../domain/conversation';
+import { PAGE_SIZE } from '../domain/limits';
 import { createStore, stopAll, type Observable } from '../lib/store';
 import type { SessionContext } from '../sync/context';
 import { openHighWaterMarks, type HighWaterMarks } from '../sync/highWaterMarks';
@@ -28,11 +29,11 @@ export type Destination = { conversationId: string | null };
 const CONVERSATION = 'conversation ';
 
 /** Raises each alert once, whether a push or a listener reports it first. */
-export async function startAlertCentre(context: SessionContext, dependencies: Dependencies) {
+export function startAlertCentre(context: SessionContext, dependencies: Dependencies) {
   const { remote, local, device, clock } = context;
   const { live, sources, phone, readMarks, preferences, chosenStatus } = dependencies;
   const { notifications, foreground } = device;
-  const raised = await openHighWaterMarks(local, 'raisedAlerts');
+  const raised = openHighWaterMarks(local, 'raisedAlerts');
   const threadOnScreen = createStore<string | null>(null);
   const destination = createStore<Destination | null>(null);
 
@@ -43,9 +44,9 @@ export async function startAlertCentre(context: SessionContext, dependencies: De
   }
 
   function ofMessage(alert: Of<'message'>, silently = false) {
-    const { conversationId, inboundCount } = alert;
-    const isUnread = inboundCount > (readMarks.get().get(conversationId) ?? 0);
-    const isNew = raised.raise(conversationId, inboundCount);
+    const { countKey, inboundCount } = alert;
+    const isUnread = inboundCount > (readMarks.get().get(countKey) ?? 0);
+    const isNew = raised.raise(countKey, inboundCount);
     if (isNew && isUnread && !silently && preferences.get().messageAlerts) notify(alert);
   }
 
@@ -78,7 +79,7 @@ export async function startAlertCentre(context: SessionContext, dependencies: De
       const ids = new Set(rows.map(({ id }) => id));
       listed.forEach(({ id }) => ids.has(id) || notifications.dismiss(CONVERSATION + id));
       // Older rows join the list when it is scrolled, or when a newer one leaves.
-      const oldest = listed.length >= 20 ? (listed.at(-1)?.lastMessageAt ?? 0) : 0;
+      const oldest = listed.length >= PAGE_SIZE ? (listed.at(-1)?.lastMessageAt ?? 0) : 0;
       const known = new Set(listed);
       listed = rows;
 
@@ -110,6 +111,8 @@ export async function startAlertCentre(context: SessionContext, dependencies: De
       threadOnScreen.listen((id) => id && notifications.dismiss(CONVERSATION + id)),
       phone.onEnded((call) => {
         if (call.direction === 'in' && resultOf(call) === 'missed') ofMissedCall({ ...call, callId: call.id });
+        // To the PBX, a declined call is a missed one, and it may push it as such.
+        else raised.raise(call.id, 1);
       }),
       notifications.listen(({ id, action }) => {
         if (action !== 'open') return;
@@ -118,4 +121,4 @@ export async function startAlertCentre(context: SessionContext, dependencies: De
     ),
   };
 }
-export type AlertCentre = Awaited<ReturnType<typeof startAlertCentre>>;
+export type AlertCentre = ReturnType<typeof startAlertCentre>;

@@ -17,8 +17,7 @@ function dispatch(alert: Alert, { alerts, calls: { phone, line } }: PushTarget) 
     case 'ringEnded':
       return phone.withdraw(alert.callId, alert.answered);
     case 'ring':
-      phone.announce({ id: alert.callId, number: alert.number, name: alert.name, queue: alert.queue });
-      return line.wake();
+      if (phone.announce({ id: alert.callId, number: alert.number, name: alert.name, queue: alert.queue })) line.wake();
   }
 }
 

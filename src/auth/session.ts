@@ -63,17 +63,15 @@ export async function startSession(foundation: Foundation, identity: Identity, o
   const local = await openLocal(agentId);
   // A removal cuts every listener off, which can come before the agent's own document has said why.
   const checkForRemoval = () => bestEffort(findAgent(remote.db, agentId).then((found) => found?.active || onRemoved()));
-  const [agent, workspace, team] = await Promise.all([
-    followDocument(local, 'agent', profileFeed(remote, identity.agent, onRemoved), identity.agent),
-    followDocument(local, 'workspace', workspaceFeed(remote), identity.workspace),
-    followDocument(local, 'team', teamFeed(remote), teamSchema.parse({}), checkForRemoval),
-  ]);
+  const agent = followDocument(local, 'agent', profileFeed(remote, identity.agent, onRemoved), identity.agent);
+  const workspace = followDocument(local, 'workspace', workspaceFeed(remote), identity.workspace);
+  const team = followDocument(local, 'team', teamFeed(remote), teamSchema.parse({}), checkForRemoval);
   const context: SessionContext = {
     remote,
     local,
     device,
     network,
-    clock: await openServerClock(local),
+    clock: openServerClock(local),
     agent,
     workspace,
     team,
@@ -82,7 +80,7 @@ export async function startSession(foundation: Foundation, identity: Identity, o
   const onCall = createStore(false);
   const hasCalls = createStore(false);
   const media = createMediaCache(context);
-  const [writes, replies, presence, readMarks] = await Promise.all([
+  const [writes, replies] = await Promise.all([
     openWriteQueue(workTable(local.db, 'writes'), network, async (write) => {
       // With a lapsed sign-in the server would refuse it for good. It has to wait for the next one instead.
       await backend.auth.authStateReady();
@@ -95,14 +93,14 @@ export async function startSession(foundation: Foundation, identity: Identity, o
       keepMedia: (reply, bytes) => media.keep({ ...reply, ...reply.content }, bytes),
       upload: createUploader(context, media),
     }),
-    startPresence(context, onCall),
-    openHighWaterMarks(local, 'readMarks'),
   ]);
-  const preferences = await followPreferences(context, writes);
+  const presence = startPresence(context, onCall);
+  const readMarks = openHighWaterMarks(local, 'readMarks');
+  const preferences = followPreferences(context, writes);
   const chosenStatus = presence.chosen;
 
   const sound = createSoundOwner(hasCalls);
-  const calls = await startCalls(context, {
+  const calls = startCalls(context, {
     writes,
     permissions,
     preferences,
@@ -117,7 +115,7 @@ export async function startSession(foundation: Foundation, identity: Identity, o
   const live = createLiveData(queries, network.online);
   const sources = createSources(context, copy);
   const { phone } = calls;
-  const alerts = await startAlertCentre(context, { live, sources, phone, readMarks, preferences, chosenStatus });
+  const alerts = startAlertCentre(context, { live, sources, phone, readMarks, preferences, chosenStatus });
   const backgroundDelivery = startBackgroundDelivery(context, hasCalls);
   writes.replay();
 
@@ -132,6 +130,8 @@ export async function startSession(foundation: Foundation, identity: Identity, o
     readMarks,
     stop: stopAll(
       copy.onThread(replies.confirm),
+      // The system pauses a recorder in the background, and its length would come out wrong.
+      device.foreground.listen((isForeground) => isForeground || sound.interrupt()),
       ...[...Object.values(parts), copy, team, workspace, agent].map(({ stop }) => stop),
     ),
   };

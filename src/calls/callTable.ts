@@ -42,10 +42,9 @@ export function createCallTable() {
     clearDeadline,
     end,
 
-    add(entry: Entry) {
-      entries.set(entry.call.id, entry);
-      publish();
-    },
+    /** Observers hear of it at the next `publish` or `update`. */
+    add: (entry: Entry) => void entries.set(entry.call.id, entry),
+    publish,
 
     /** Reports a call that was turned away before it could ring. */
     endUnseen: (call: Call, reason: EndReason) => ended.emit({ ...call, reason, endedAt: Date.now() }),
@@ -70,4 +69,3 @@ export function createCallTable() {
     },
   };
 }
-export type CallTable = ReturnType<typeof createCallTable>;

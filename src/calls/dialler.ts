@@ -38,8 +38,7 @@ export function createDialler(
       await when(line, (state) => state !== 'connecting', 8 * SECOND);
       const state = line.get();
       if (state !== 'ready') throw new Refusal(LINE_PROBLEMS[state]);
-      // A second tap must not place a second call.
-      if (!phone.calls.get().some((call) => call.number === number)) phone.dial(number, consultsFor);
+      await phone.dial(number, consultsFor);
     },
 
     async transfer(callId: string, input: string): Promise<void> {

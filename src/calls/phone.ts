@@ -10,6 +10,8 @@ import type { Leg, LegEvent, Offer } from './leg';
 
 const MAX_CALLS = 2;
 const ENDINGS_REMEMBERED = 50;
+/** About one frame. Drawing the call screen first would hold the INVITE up for longer than it takes to send. */
+const INVITE_HEAD_START = 20;
 
 export type PhoneDependencies = {
   place(number: string, microphone: MediaStream): Leg;
@@ -33,6 +35,11 @@ export function createPhone({ place, openMicrophone, identify, takesQueueCalls }
 
   function lookUp(entry: Entry, number: string) {
     bestEffort(identify(number).then((party) => party && entry.call.number === number && table.update(entry, party)));
+  }
+
+  function show(entry: Entry) {
+    table.publish();
+    lookUp(entry, entry.call.number);
   }
 
   function follow(entry: Entry, event: LegEvent) {
@@ -105,7 +112,7 @@ export function createPhone({ place, openMicrophone, identify, takesQueueCalls }
     if (leg) attach(entry, leg);
     table.endAfter(entry, RING_TIMEOUT, 'unanswered');
     table.add(entry);
-    lookUp(entry, offer.number);
+    show(entry);
   }
 
   function hangUp(entry: Entry) {
@@ -139,22 +146,24 @@ export function createPhone({ place, openMicrophone, identify, takesQueueCalls }
     calls: table.calls,
     onEnded: table.onEnded,
 
-    dial(number: string, consultsFor: string | null = null) {
+    async dial(number: string, consultsFor: string | null = null) {
+      // A second tap must not place a second call.
+      if (table.all().some(({ call }) => call.number === number)) return;
       if (table.all().length >= MAX_CALLS) throw new Refusal('End one of your calls first');
       const entry: Entry = { call: newCall({ id: randomUUID(), direction: 'out', number, consultsFor }) };
-      // Asked for first, so that it opens while the call screen is being drawn.
-      void withMicrophone(entry, (stream) => {
-        attach(entry, place(number, stream));
-        lookUp(entry, number);
-      });
+      void withMicrophone(entry, (stream) => attach(entry, place(number, stream)));
       putOthersAside(entry);
       table.endAfter(entry, RING_TIMEOUT, 'unanswered');
       table.add(entry);
+      await new Promise((resolve) => setTimeout(resolve, INVITE_HEAD_START));
+      show(entry);
     },
 
-    /** A push says that a call is on its way. */
-    announce(offer: Offer) {
-      if (!over.has(offer.id) && !table.find(offer.id)) ring(offer);
+    /** A push says that a call is on its way. Returns whether its INVITE is still to come. */
+    announce(offer: Offer): boolean {
+      const isNews = !table.find(offer.id) && !over.has(offer.id);
+      if (isNews) ring(offer);
+      return isNews;
     },
 
     /** A push says that a call has stopped ringing. It may overtake the push that announced the call. */

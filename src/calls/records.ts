@@ -1,6 +1,5 @@
 import { callRecordId, type CallRecord } from '../domain/callRecord';
 import { SECOND } from '../domain/limits';
-import { bestEffort } from '../lib/async';
 import { stopAll } from '../lib/store';
 import type { SessionContext } from '../sync/context';
 import type { EndedCall, EndReason } from './call';
@@ -18,7 +17,7 @@ export function resultOf({ answeredAt, reason, direction }: EndedCall): CallReco
 }
 
 /** Writes one record per call, also for a call that the app died in. */
-export async function keepCallRecords(
+export function keepCallRecords(
   { remote: { agentId, workspaceId }, local, clock }: SessionContext,
   phone: Pick<Phone, 'calls' | 'onEnded'>,
   save: (record: CallRecord) => void,
@@ -48,10 +47,10 @@ export async function keepCallRecords(
     const ifKilledNow = phone.calls.get().map((call): EndedCall => {
       return { ...call, endedAt: Date.now(), reason: call.phase === 'ringing' ? 'unanswered' : 'dropped' };
     });
-    bestEffort(local.documents.set(IN_PROGRESS, ifKilledNow.flatMap(toRecords)));
+    local.documents.set(IN_PROGRESS, ifKilledNow.flatMap(toRecords));
   };
 
-  const cutShort = await local.documents.get<CallRecord[]>(IN_PROGRESS);
+  const cutShort = local.documents.get<CallRecord[]>(IN_PROGRESS);
   cutShort?.forEach((record) => save(record));
   if (cutShort?.length) noteInProgress();
 

@@ -34,7 +34,7 @@ async function identify({ team, local, remote }: SessionContext, number: string)
 }
 
 /** Registers the agent's line, and connects the call state to everything that observes it. */
-export async function startCalls(context: SessionContext, dependencies: Dependencies) {
+export function startCalls(context: SessionContext, dependencies: Dependencies) {
   const { remote, local, device, network, workspace } = context;
   const { writes, permissions, preferences, chosenStatus, onCalls } = dependencies;
 
@@ -44,12 +44,10 @@ export async function startCalls(context: SessionContext, dependencies: Dependen
     identify: (number) => identify(context, number),
     takesQueueCalls: () => takesQueueCalls(chosenStatus.get()),
   });
-  const [knownInstance, stopRecording] = await Promise.all([
-    local.documents.get<string>('sipInstance'),
-    keepCallRecords(context, phone, (record) => writes.add({ kind: 'callRecord', record })),
-  ]);
+  const stopRecording = keepCallRecords(context, phone, (record) => writes.add({ kind: 'callRecord', record }));
+  const knownInstance = local.documents.get<string>('sipInstance');
   const instanceId = knownInstance ?? randomUUID();
-  if (!knownInstance) bestEffort(local.documents.set('sipInstance', instanceId));
+  if (!knownInstance) local.documents.set('sipInstance', instanceId);
 
   const line = openLine({
     fetchCredentials: () =>
@@ -82,4 +80,4 @@ export async function startCalls(context: SessionContext, dependencies: Dependen
     ),
   };
 }
-export type Calls = Awaited<ReturnType<typeof startCalls>>;
+export type Calls = ReturnType<typeof startCalls>;

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { isPresent, type Agent, type Preferences } from './agent';
 import { CHANNEL_NAMES } from './channel';
-import { customerName, type Conversation } from './conversation';
+import { countKey, customerName, type Conversation } from './conversation';
 import { documentId, instant } from './fields';
 
 const alertContentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('message'),
     conversationId: documentId,
+    countKey: z.string(),
     inboundCount: z.number(),
     title: z.string(),
     body: z.string(),
@@ -37,6 +38,7 @@ export function messageAlert(conversation: Conversation, { showPreviews }: Prefe
   return {
     kind: 'message',
     conversationId: conversation.id,
+    countKey: countKey(conversation),
     inboundCount: conversation.inboundCount,
     title: customerName(conversation),
     body: showPreviews ? conversation.lastPreview : `New message · ${CHANNEL_NAMES[conversation.channel]}`,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { oneLine } from './fields';
 import { DAY } from './limits';
 
 export const channelSchema = z.enum(['whatsapp', 'webchat', 'email', 'sms', 'social']);
@@ -23,14 +24,7 @@ export function needsTemplate(conversation: { channel: Channel; lastInboundAt: n
 
 /** WhatsApp refuses a parameter that is empty, or that holds a line break or a run of spaces. */
 export const templateForm = z.object({
-  parameters: z.array(
-    z
-      .string()
-      .trim()
-      .min(1, 'Fill this in')
-      .max(140, 'At most 140 characters')
-      .transform((text) => text.replace(/\s+/g, ' ')),
-  ),
+  parameters: z.array(z.string().overwrite(oneLine).min(1, 'Fill this in').max(140, 'At most 140 characters')),
 });
 
 const BLANK = /\{\{(\d+)\}\}/g;

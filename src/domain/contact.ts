@@ -1,6 +1,6 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { z } from 'zod';
-import { clip, instant, orNull } from './fields';
+import { clip, instant, oneLine, orNull } from './fields';
 import { emailKey, handleKey, handleSchema, phoneKey, type Handle } from './handle';
 import { MAX_NAME_LENGTH, MAX_PHONES, MAX_TEXT_LENGTH } from './limits';
 import { isOutsideNumber, normalisePhone } from './phoneNumber';
@@ -46,7 +46,11 @@ export function contactForm(country: CountryCode) {
     }
   });
   return z.object({
-    name: z.string().trim().min(1, 'Enter a name').max(MAX_NAME_LENGTH, 'A name has at most 200 characters'),
+    name: z
+      .string()
+      .overwrite(oneLine)
+      .min(1, 'Enter a name')
+      .max(MAX_NAME_LENGTH, 'A name has at most 200 characters'),
     phones: z
       .array(phone)
       .transform((phones) => [...new Set(phones.filter(Boolean))])

@@ -13,6 +13,7 @@ export const conversationSchema = z.object({
   searchTexts: z.array(z.string()).default([]),
   assigneeId: orNull(z.string()),
   state: z.enum(['unassigned', 'open', 'closed']),
+  createdAt: orNull(instant),
   lastMessageAt: instant,
   lastPreview: z.string(),
   lastDirection: orNull(z.enum(['in', 'out'])),
@@ -52,6 +53,9 @@ export function readableScopes(agent: { id: string; isSupervisor: boolean }): Fi
     ? [{ states: ['open', 'unassigned', 'closed'] }]
     : [filterScope('mine', agent.id), { states: ['unassigned', 'closed'] }];
 }
+
+/** What counts are remembered under. An erased customer who writes again gets the same id, and starts from zero. */
+export const countKey = ({ id, createdAt }: Conversation) => `${id} ${createdAt}`;
 
 /** `seenCount` is the agent's read marker, which the server may not have folded into `unreadBy` yet. */
 export function unreadFor(conversation: Conversation, agentId: string, seenCount = 0): number {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clip, instant, orNull } from './fields';
+import { clip, instant, oneLine, orNull } from './fields';
 import { MAX_TEXT_LENGTH } from './limits';
 
 /** In the order a message moves through them. A late "delivered" outranks a "failed": the customer has it. */
@@ -35,6 +35,7 @@ export const messageSchema = contentSchema.extend({
   direction: z.enum(['in', 'out', 'internal']),
   authorId: orNull(z.string()),
   sentAt: instant,
+  receivedAt: instant.optional(),
   delivery: deliverySchema.optional(),
   attempt: z.number().default(1),
   failedAttempt: z.number().optional(),
@@ -73,10 +74,5 @@ export function awaitsResend(message: Message): boolean {
 
 export function previewOf({ kind, text, subject, media, placeholder }: MessageContent): string {
   const label = kind === 'audio' ? 'Voice message' : kind === 'image' ? 'Photo' : (media?.fileName ?? 'File');
-  return clip(
-    clip(text || subject || placeholder || label, 1000)
-      .replace(/\s+/g, ' ')
-      .trim(),
-    120,
-  );
+  return clip(oneLine(clip(text || subject || placeholder || label, 1000)), 120);
 }

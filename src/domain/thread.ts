@@ -27,7 +27,9 @@ export function buildThread({ newestFirst, hasOlder, calls, local }: Parts): Thr
     .filter(({ startedAt }) => startedAt >= loadedFrom)
     .map((record) => ({ type: 'call', key: record.callId, at: record.startedAt, record }) as const);
 
-  const stored = [...newestFirst.map(asItem(false)).reverse(), ...callItems].sort((a, b) => a.at - b.at);
+  // Channels give times in whole seconds, so messages from one second keep the order in which they arrived.
+  const byArrival = [...newestFirst].reverse().sort((a, b) => (a.receivedAt ?? a.sentAt) - (b.receivedAt ?? b.sentAt));
+  const stored = [...byArrival.map(asItem(false)), ...callItems].sort((a, b) => a.at - b.at);
   const unconfirmed = local.filter(({ id }) => !newestFirst.some((message) => message.id === id)).map(asItem(true));
 
   let lastDay = -Infinity;

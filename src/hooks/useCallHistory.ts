@@ -8,13 +8,12 @@ import { usePreferences } from './useAccount';
 import { useCallActions } from './useCalls';
 import { useForeground } from './useDevice';
 import { useLiveRows, type Listing } from './useLive';
-import { useObservable } from './useObservable';
-import { useSubmit } from './useWrites';
+import { usePendingWrites, useSubmit } from './useWrites';
 
 export function useRecentCalls(): Listing<CallRecord> {
-  const { sources, writes } = useSession();
+  const { sources } = useSession();
   const stored = useLiveRows(useMemo(() => sources.recentCalls(), [sources]));
-  const queue = useObservable(writes.entries);
+  const queue = usePendingWrites('callRecord');
   return { ...stored, rows: useMemo(() => withPendingCalls(stored.rows, queue), [stored.rows, queue]) };
 }
 

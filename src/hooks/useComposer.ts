@@ -8,6 +8,8 @@ import { useSession } from '../providers/services';
 import type { Draft } from '../storage/local';
 import { toast, toastError } from '../ui';
 
+export type { Attachment } from '../media/pickAttachment';
+
 type Typed = Omit<Draft, 'id'>;
 
 /** Saved on every keystroke, so that it survives leaving the screen or the app being killed. */

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
-import { customerName, unreadFor, type Conversation } from '../domain/conversation';
+import { countKey, customerName, unreadFor, type Conversation } from '../domain/conversation';
 import type { ConversationChange } from '../domain/conversationChange';
 import { phoneOfHandle } from '../domain/handle';
 import { useSession } from '../providers/services';
@@ -25,16 +25,17 @@ export function useReading(conversation: Conversation): void {
   const { alerts, readMarks, writes, remote } = useSession();
   const isForeground = useForeground();
   const { id, inboundCount } = conversation;
+  const key = countKey(conversation);
   const isUnread = unreadFor(conversation, remote.agentId) > 0;
 
   useFocusEffect(
     useCallback(() => {
       if (!isForeground) return;
       alerts.threadOnScreen.set(id);
-      readMarks.raise(id, inboundCount);
+      readMarks.raise(key, inboundCount);
       if (isUnread) writes.add({ kind: 'readMarker', conversationId: id, seenCount: inboundCount });
       return () => alerts.threadOnScreen.set(null);
-    }, [alerts, readMarks, writes, isForeground, id, inboundCount, isUnread]),
+    }, [alerts, readMarks, writes, isForeground, id, key, inboundCount, isUnread]),
   );
 }
 

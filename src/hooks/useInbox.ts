@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { searchConversations } from '../api/conversations';
 import {
+  countKey,
   filterScope,
   isInScope,
   newestFirst,
@@ -26,6 +28,7 @@ function useStoredInbox(filter: InboxFilter | null, agentId: string, waitingOnly
       () => filter && sources[waitingOnly ? 'waiting' : 'inbox'](filterScope(filter, agentId)),
       [sources, filter, agentId, waitingOnly],
     ),
+    useIsFocused(),
   );
 }
 
@@ -77,7 +80,7 @@ export function useUnreadCount(conversation: Conversation): number {
   return useSelected(readMarks, (marks) => {
     // A count from before a colleague took the conversation is no longer this agent's to clear.
     const isTheirs = (conversation.assigneeId ?? remote.agentId) === remote.agentId;
-    return isTheirs ? unreadFor(conversation, remote.agentId, marks.get(conversation.id)) : 0;
+    return isTheirs ? unreadFor(conversation, remote.agentId, marks.get(countKey(conversation))) : 0;
   });
 }
 
@@ -86,6 +89,6 @@ export function useUnreadConversations(filter: 'mine' | 'unassigned'): number {
   const { rows } = useStoredInbox(filter, remote.agentId);
   return useSelected(
     readMarks,
-    (marks) => rows.filter((row) => unreadFor(row, remote.agentId, marks.get(row.id))).length,
+    (marks) => rows.filter((row) => unreadFor(row, remote.agentId, marks.get(countKey(row)))).length,
   );
 }

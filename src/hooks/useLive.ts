@@ -10,12 +10,12 @@ export type Listing<T> = { rows: T[]; status: LoadStatus; more?(): void; retry()
 
 const NO_ROWS: never[] = [];
 
-/** Pass a source that keeps its identity between renders. */
-export function useLive<T>(source: Source<T> | null) {
+/** Pass a source that keeps its identity between renders. While it is not shown, changes cause no render. */
+export function useLive<T>(source: Source<T> | null, isShown = true) {
   const { live } = useSession();
   const isOnline = useOnline();
   const key = source?.key ?? '';
-  const { data } = useQuery<LiveState<T>>({ queryKey: [key], queryFn: skipToken });
+  const { data } = useQuery<LiveState<T>>({ queryKey: [key], queryFn: skipToken, subscribed: isShown });
   useEffect(() => (source ? live.watch(source) : undefined), [live, source]);
 
   const waiting = isOnline ? 'loading' : 'offline';
@@ -23,7 +23,7 @@ export function useLive<T>(source: Source<T> | null) {
   return { value: data?.value, status, more: () => live.more(key), retry: () => live.retry(key) };
 }
 
-export function useLiveRows<T>(source: Source<Page<T>> | null) {
-  const { value, ...rest } = useLive(source);
+export function useLiveRows<T>(source: Source<Page<T>> | null, isShown = true) {
+  const { value, ...rest } = useLive(source, isShown);
   return { ...rest, rows: value?.rows ?? (NO_ROWS as T[]), hasMore: value?.hasMore ?? false };
 }

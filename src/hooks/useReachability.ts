@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { bestEffort } from '../lib/async';
 import type { PermissionKind } from '../native/device';
 import { useSession } from '../providers/services';
@@ -58,12 +58,10 @@ export function useReachability(): Check[] {
 /** The check is offered after each first sign-in, until the agent has opened or dismissed it. */
 export function useReachabilityOffer() {
   const { documents } = useSession().local;
-  const { data, refetch } = useQuery({
-    queryKey: ['reachabilityOffer'],
-    queryFn: async () => !(await documents.get('reachabilitySeen')),
-  });
-  return {
-    isDue: data === true,
-    dismiss: () => bestEffort(documents.set('reachabilitySeen', true).then(() => refetch())),
-  };
+  const [isDue, setDue] = useState(!documents.get('reachabilitySeen'));
+  function dismiss() {
+    documents.set('reachabilitySeen', true);
+    setDue(false);
+  }
+  return { isDue, dismiss };
 }

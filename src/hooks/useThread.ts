@@ -1,20 +1,16 @@
 import { useMemo } from 'react';
-import type { Conversation } from '../domain/conversation';
-import { phoneOfHandle } from '../domain/handle';
 import { authoredMessage, type Message, type MessageContent } from '../domain/message';
 import { buildThread } from '../domain/thread';
 import { useSession } from '../providers/services';
-import { pendingOf } from '../sync/writeQueue';
-import { useWorkspace } from './useAccount';
 import { useLiveRows } from './useLive';
 import { useObservable } from './useObservable';
-import { useSubmit } from './useWrites';
+import { usePendingWrites, useSubmit } from './useWrites';
 
 /** Replies and notes that are still on the phone. */
 function useLocalMessages(conversationId: string): Message[] {
-  const { replies, writes, remote, clock } = useSession();
+  const { replies, remote, clock } = useSession();
   const unsent = useObservable(replies.unsent);
-  const queue = useObservable(writes.entries);
+  const notes = usePendingWrites('note');
 
   return useMemo(() => {
     const toMessage = (id: string, content: MessageContent, writtenAt: number): Message => ({
@@ -30,17 +26,16 @@ function useLocalMessages(conversationId: string): Message[] {
         delivery,
         failureReason,
       })),
-      ...pendingOf(queue, 'note')
-        .filter(isHere)
-        .map(({ id, text, writtenAt }) => toMessage(id, { kind: 'note', text }, writtenAt)),
+      ...notes.filter(isHere).map(({ id, text, writtenAt }) => toMessage(id, { kind: 'note', text }, writtenAt)),
     ].sort((a, b) => a.sentAt - b.sentAt);
-  }, [unsent, queue, conversationId, remote, clock]);
+  }, [unsent, notes, conversationId, remote, clock]);
 }
 
-export function useThread(conversation: Conversation) {
+/** The conversation's id, and whose calls to show among its messages. */
+export type ThreadOf = { id: string; contactId: string | null; number?: string };
+
+export function useThread({ id, contactId, number }: ThreadOf) {
   const { sources } = useSession();
-  const { id, contactId } = conversation;
-  const number = phoneOfHandle(conversation, useWorkspace().defaultCountry);
   const { rows, hasMore, status, more, retry } = useLiveRows(useMemo(() => sources.thread(id), [sources, id]));
   const calls = useLiveRows(
     useMemo(() => {

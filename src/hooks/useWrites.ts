@@ -1,12 +1,19 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import type { Refusal } from '../domain/refusal';
 import { useSession } from '../providers/services';
 import type { Write } from '../sync/write';
-import type { QueuedWrite } from '../sync/writeQueue';
+import { pendingOf, type QueuedWrite } from '../sync/writeQueue';
 import { toast, toastError } from '../ui';
 import { useOnline } from './useDevice';
 import { useSelected } from './useObservable';
 
 const NONE: QueuedWrite[] = [];
+
+function stably<Input, Output>(derive: (input: Input) => Output) {
+  let last: Output | undefined;
+  return (input: Input) => (last = replaceEqualDeep(last, derive(input)));
+}
 
 /** Submits a write, tells the agent if it was refused or has to wait, and resolves to whether it stands. */
 export function useSubmit() {
@@ -20,6 +27,13 @@ export function useSubmit() {
       return false;
     }
   };
+}
+
+/** The writes of one kind that are on their way. Writes of other kinds cause no render. */
+export function usePendingWrites<Kind extends Write['kind']>(kind: Kind) {
+  const { entries } = useSession().writes;
+  const select = useMemo(() => stably((all: QueuedWrite[]) => pendingOf(all, kind)), [kind]);
+  return useSelected(entries, select);
 }
 
 /** The writes to show as if they had happened. Online, the server's answer is a moment away and may be no. */

@@ -7,7 +7,7 @@ import type { MessageContent } from '../domain/message';
 import { Refusal } from '../domain/refusal';
 import type { Files } from '../native/device';
 
-export type Attachment = { content: MessageContent; bytes: Uint8Array<ArrayBuffer> };
+export type Attachment = { content: MessageContent; bytes: Uint8Array<ArrayBuffer>; uri: string; discard(): void };
 
 async function pickPhoto() {
   const asset = (await launchImageLibraryAsync({ mediaTypes: 'images', quality: 0.8 })).assets?.[0];
@@ -25,6 +25,7 @@ function checkSize(size: number | undefined) {
 export async function pickAttachment(source: 'photo' | 'file', files: Files): Promise<Attachment | null> {
   const picked = await (source === 'photo' ? pickPhoto() : pickFile());
   if (!picked) return null;
+  const discard = () => files.discard(picked.uri);
   try {
     // Once before reading, so that a huge file is never loaded, and once after, since a picker may not know.
     checkSize(picked.size);
@@ -32,8 +33,14 @@ export async function pickAttachment(source: 'photo' | 'file', files: Files): Pr
     checkSize(bytes.length);
     const mimeType = picked.mimeType || 'application/octet-stream';
     const media = { mimeType, size: bytes.length, fileName: clip(picked.name, MAX_NAME_LENGTH) };
-    return { bytes, content: { kind: mediaKind(mimeType) === 'image' ? 'image' : 'file', media } };
-  } finally {
-    files.discard(picked.uri);
+    return {
+      bytes,
+      uri: picked.uri,
+      discard,
+      content: { kind: mediaKind(mimeType) === 'image' ? 'image' : 'file', media },
+    };
+  } catch (error) {
+    discard();
+    throw error;
   }
 }

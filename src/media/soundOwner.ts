@@ -31,6 +31,8 @@ export function createSoundOwner(hasCalls: Observable<boolean>) {
   });
 
   return {
+    interrupt,
+
     /** Takes the sound from whoever has it. `ready` resolves once the audio mode suits the use. */
     take(use: 'play' | 'record', onInterrupt: () => void): { ready: Promise<void>; release: Stop } {
       if (hasCalls.get()) throw new Refusal('Voice messages are off during a call');

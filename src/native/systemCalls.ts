@@ -9,6 +9,8 @@ import type { SystemCall, SystemCallEvent, SystemCalls } from './device';
 const { FAILED, REMOTE_ENDED, ANSWERED_ELSEWHERE, MISSED } = CONSTANTS.END_CALL_REASONS;
 const END_REASONS = { failed: FAILED, remote: REMOTE_ENDED, answeredElsewhere: ANSWERED_ELSEWHERE, missed: MISSED };
 
+const START_PATIENCE = 5000;
+
 const OPTIONS = {
   ios: { appName: 'Hailwell', supportsVideo: false, includesCallsInRecents: false, maximumCallsPerCallGroup: '1' },
   android: {
@@ -36,6 +38,7 @@ export function createSystemCalls(): SystemCalls {
   const isAndroid = Platform.OS === 'android';
   /** The calls we have reported. A started call takes no commands until the system has created it. */
   const reported = new Map<string, { wasStarted: boolean; waiting?: (() => void)[] }>();
+  const givenUp = new Set<string>();
   /** callkeep reports the app's own commands as if the agent had made them. */
   let echoes: string[] = [];
   let listener: ((event: SystemCallEvent) => void) | undefined;
@@ -106,6 +109,7 @@ export function createSystemCalls(): SystemCalls {
     },
     didReceiveStartCallAction(data) {
       const id = idOf(data);
+      if (givenUp.delete(id)) return CallKeep.reportEndCallWithUUID(id, FAILED);
       if (!reported.has(id)) return id && emit({ type: 'dial', id, number: data.handle });
       // Android's own call screen has just covered ours.
       CallKeep.backToForeground();
@@ -148,6 +152,12 @@ export function createSystemCalls(): SystemCalls {
 
     start(call) {
       report(call, true, (handle, type) => CallKeep.startCall(call.id, handle, call.label, type, false));
+      // Neither system tells JavaScript when it will not start a call.
+      setTimeout(() => {
+        if (!reported.get(call.id)?.waiting) return;
+        givenUp.add(call.id);
+        gone(call.id, 'refused');
+      }, START_PATIENCE);
     },
 
     rename: (call) => command(call.id, () => CallKeep.updateDisplay(call.id, call.label, handleOf(call))),

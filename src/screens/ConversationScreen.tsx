@@ -38,7 +38,7 @@ function OpenConversation({ conversation, onBack }: { conversation: Conversation
       {/* The keyboard covers the home bar, so that inset is given back while it is up. */}
       <KeyboardAvoidingView automaticOffset behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
         <Column grow style={{ paddingBottom: bottom }}>
-          <Thread conversation={conversation} />
+          <Thread id={conversation.id} contactId={conversation.contactId} number={number} />
           <Composer conversation={conversation} customer={customer} />
         </Column>
       </KeyboardAvoidingView>

@@ -1,10 +1,16 @@
+import { bestEffort } from '../lib/async';
 import type { Database } from './database';
 
-/** Single values and short lists, each under its own key. */
-export function documentStore(db: Database) {
+/** Single values and short lists, each under its own key. Nearly all are needed at launch, so one query reads them. */
+export async function openDocuments(db: Database) {
+  const rows = await db.all<{ key: string; json: string }>('SELECT key, json FROM documents');
+  const values = new Map<string, unknown>(rows.map(({ key, json }) => [key, JSON.parse(json)]));
   return {
-    get: async <T>(key: string) => (await db.json<T>('SELECT json FROM documents WHERE key = ?', key))[0],
-    set: (key: string, value: unknown) => db.run('REPLACE INTO documents VALUES (?, ?)', [key, JSON.stringify(value)]),
+    get: <T>(key: string) => values.get(key) as T | undefined,
+    set(key: string, value: unknown): void {
+      values.set(key, value);
+      bestEffort(db.run('REPLACE INTO documents VALUES (?, ?)', [key, JSON.stringify(value)]));
+    },
   };
 }
 

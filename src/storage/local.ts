@@ -1,7 +1,7 @@
 import { contactCache } from './contactCache';
 import { conversationCache } from './conversationCache';
 import { openAgentDatabase } from './database';
-import { documentStore, workTable } from './jsonTables';
+import { openDocuments, workTable } from './jsonTables';
 
 /** What was in a conversation's composer. The id is the conversation's. */
 export type Draft = { id: string; text: string; isNote: boolean };
@@ -11,7 +11,7 @@ export async function openLocal(agentId: string) {
   const db = await openAgentDatabase(agentId);
   return {
     db,
-    documents: documentStore(db),
+    documents: await openDocuments(db),
     conversations: conversationCache(db),
     contacts: contactCache(db),
     drafts: workTable<Draft>(db, 'drafts'),

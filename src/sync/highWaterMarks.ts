@@ -1,12 +1,11 @@
-import { bestEffort } from '../lib/async';
 import { createStore } from '../lib/store';
 import type { Local } from '../storage/local';
 
 const MARKS_KEPT = 300;
 
 /** The highest count seen for each recent key, kept across restarts. */
-export async function openHighWaterMarks(local: Local, name: string) {
-  const { get, listen, set } = createStore(new Map(await local.documents.get<[string, number][]>(name)));
+export function openHighWaterMarks(local: Local, name: string) {
+  const { get, listen, set } = createStore(new Map(local.documents.get<[string, number][]>(name)));
   return {
     get,
     listen,
@@ -16,9 +15,9 @@ export async function openHighWaterMarks(local: Local, name: string) {
       if (count <= (get().get(key) ?? 0)) return false;
       const others = [...get()].filter(([other]) => other !== key).slice(1 - MARKS_KEPT);
       set(new Map([...others, [key, count]]));
-      bestEffort(local.documents.set(name, [...get()]));
+      local.documents.set(name, [...get()]);
       return true;
     },
   };
 }
-export type HighWaterMarks = Awaited<ReturnType<typeof openHighWaterMarks>>;
+export type HighWaterMarks = ReturnType<typeof openHighWaterMarks>;

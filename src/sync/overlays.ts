@@ -34,7 +34,7 @@ export function withPendingContacts(stored: Contact[], queue: QueuedWrite[], age
   return [...contacts.values()].sort(byName);
 }
 
-export function withPendingCalls(stored: CallRecord[], queue: QueuedWrite[]): CallRecord[] {
-  const records = [...stored, ...pendingOf(queue, 'callRecord').map(({ record }) => record)];
+export function withPendingCalls(stored: CallRecord[], pending: { record: CallRecord }[]): CallRecord[] {
+  const records = [...stored, ...pending.map(({ record }) => record)];
   return [...new Map(records.map((record) => [record.id, record])).values()].sort((a, b) => b.startedAt - a.startedAt);
 }

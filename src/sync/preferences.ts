@@ -7,8 +7,8 @@ import { followDocument } from './followDocument';
 import { pendingOf, type WriteQueue } from './writeQueue';
 
 /** The stored preferences with the agent's queued changes on top, so that a switch takes effect offline too. */
-export async function followPreferences({ remote, local }: SessionContext, writes: WriteQueue) {
-  const stored = await followDocument(local, 'preferences', preferencesFeed(remote), preferencesSchema.parse({}));
+export function followPreferences({ remote, local }: SessionContext, writes: WriteQueue) {
+  const stored = followDocument(local, 'preferences', preferencesFeed(remote), preferencesSchema.parse({}));
   const merge = (): Preferences =>
     pendingOf(writes.entries.get(), 'preferences').reduce((all, { changes }) => ({ ...all, ...changes }), stored.get());
   const { get, listen, set } = createStore(merge());

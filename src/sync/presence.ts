@@ -9,12 +9,12 @@ import type { SessionContext } from './context';
 const PROMPT_ANSWER = 5 * SECOND;
 
 /** The agent's chosen status and its heartbeat. Every beat writes the whole status, so a crash leaves none stuck. */
-export async function startPresence(context: SessionContext, onCall: Observable<boolean>) {
+export function startPresence(context: SessionContext, onCall: Observable<boolean>) {
   const { remote, local, network, clock, agent } = context;
   // Signing out chooses Offline, and whoever signs in again means to work.
   const { chosenStatus } = agent.get();
   const atSignIn = chosenStatus === 'offline' ? 'available' : chosenStatus;
-  const chosen = createStore((await local.documents.get<ChosenStatus>('chosenStatus')) ?? atSignIn);
+  const chosen = createStore(local.documents.get<ChosenStatus>('chosenStatus') ?? atSignIn);
   let unanswered = 0;
 
   async function send() {
@@ -35,9 +35,8 @@ export async function startPresence(context: SessionContext, onCall: Observable<
     chosen: chosen as Observable<ChosenStatus>,
     choose(status: ChosenStatus) {
       chosen.set(status);
-      bestEffort(local.documents.set('chosenStatus', status));
+      local.documents.set('chosenStatus', status);
     },
     stop: stopAll(() => clearInterval(timer), chosen.listen(beat), onCall.listen(beat), network.onRenewed(beat)),
   };
 }
-export type Presence = Awaited<ReturnType<typeof startPresence>>;

@@ -113,4 +113,3 @@ export async function openReplies({ table, online, keepMedia, upload }: Dependen
     },
   };
 }
-export type Replies = Awaited<ReturnType<typeof openReplies>>;

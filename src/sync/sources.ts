@@ -27,8 +27,8 @@ export function createSources({ remote, local }: SessionContext, copy: OfflineCo
   const keptWhole = <T>(key: string, feed: Feed<T>): Source<T> => ({
     key,
     feed,
-    load: () => local.documents.get<T>(key),
-    save: (value) => local.documents.set(key, value),
+    load: async () => local.documents.get<T>(key),
+    save: async (value) => local.documents.set(key, value),
   });
 
   return {

@@ -17,7 +17,6 @@ export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-ale
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';
 export { default as ClipboardPasteIcon } from 'lucide-react-native/icons/clipboard-paste';
 export { default as ClockIcon } from 'lucide-react-native/icons/clock';
-export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as DeleteIcon } from 'lucide-react-native/icons/delete';
 export { default as EllipsisVerticalIcon } from 'lucide-react-native/icons/ellipsis-vertical';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';

@@ -144,11 +144,11 @@ describe('during a call', () => {
   });
 
   test('an extension is never shown to the system as a number, and an instant hang-up leaves no call behind', async () => {
-    const { phone } = start({ isForeground: true });
-    phone.dial('112');
-    await settle();
+    const { phone, play } = start({ isForeground: true });
+    await Promise.all([phone.dial('112'), settle(100)]);
     expect(Object.values(system.calls)).toEqual([{ handle: 'Hailwell', state: 'dialling' }]);
-    phone.dial('+15550101');
+    await play('invite');
+    phone.answer(CALL_ID);
     phone.hangUpAll();
     await settle();
     expect([system.history.length, system.calls]).toEqual([2, {}]);

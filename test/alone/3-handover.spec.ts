@@ -1,5 +1,5 @@
 import { CUSTOMER_PITCH } from '../support/customer';
-import { leaveNetwork } from '../support/faults';
+import { changeNetwork } from '../support/faults';
 import { eventually, expect, test } from '../support/fixtures';
 
 test('a call moves to a new address with mute and hold kept', async ({ company, customer, lineOf }) => {
@@ -8,7 +8,7 @@ test('a call moves to a new address with mute and hold kept', async ({ company, 
   await customer.reaches(app);
   await app.tap('Mute');
 
-  await leaveNetwork(app.page, 1);
+  await changeNetwork(app.page, 1);
   await eventually(iceRestarts).toBeGreaterThan(0);
   await customer.hears(0);
   await app.hears(CUSTOMER_PITCH);
@@ -17,7 +17,7 @@ test('a call moves to a new address with mute and hold kept', async ({ company, 
   await app.hears(0);
 
   const before = iceRestarts();
-  await leaveNetwork(app.page, 2);
+  await changeNetwork(app.page, 2);
   await eventually(iceRestarts).toBeGreaterThan(before);
   expect(app.sent.findLast((message) => message.startsWith('INVITE'))).toContain('a=sendonly');
   await expect(app.text('On hold')).toBeVisible();

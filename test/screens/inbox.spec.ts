@@ -1,3 +1,4 @@
+import { eraseCustomer } from '../../scripts/admin/erase';
 import { inARace } from '../support/app';
 import { LENA, minutesAgo, read } from '../support/company';
 import { eventually, expect, test } from '../support/fixtures';
@@ -101,6 +102,18 @@ test('a reassigned conversation tells its agent, leaves their phone, and spares 
     [],
   );
   await eventually(() => maya.page.evaluate(() => caches.keys())).toEqual([]);
+});
+
+test('an erased customer leaves the phone, and is unread again if they write anew', async ({ company, phoneOf }) => {
+  await company.conversationOf(company.maya);
+  const app = await phoneOf(company.maya);
+  await app.openConversation('Lena Ortiz');
+  await app.tap('Back');
+  await eraseCustomer({ id: company.id, defaultCountry: 'US' }, LENA.address);
+  await eventually(() => app.sql('SELECT id FROM conversations UNION SELECT conversation_id FROM threads')).toEqual([]);
+
+  await company.customerWrites('Hello again');
+  await expect(app.tab('Inbox')).toHaveAccessibleName('Inbox, 1 unread');
 });
 
 test('a reply that the platform fails shows why, restores the wait, and goes again on Retry', async ({

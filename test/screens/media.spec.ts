@@ -137,7 +137,9 @@ test('photos and files go both ways up to 5 MB, and a larger one is refused befo
   });
   await expect(app.text('This file is over the 5 MB limit')).toBeVisible();
   await attach(app, /^Photo/, { name: 'bike.png', mimeType: 'image/png', buffer: photo });
+  await app.tap('Send');
   await attach(app, /^File/, { name: 'manual.pdf', mimeType: 'application/pdf', buffer: largest });
+  await app.tap('Send');
 
   await eventually(() => company.platform.replies.map(({ media }) => media.fileName)).toEqual([
     'bike.png',

@@ -1,6 +1,6 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { APP_URL } from '../../dev/addresses';
-import { installInstruments } from './instruments';
+import { addInstruments } from './instruments';
 
 /** One agent's phone, worked as the agent would work it. */
 export function drive(page: Page) {
@@ -77,6 +77,13 @@ export function drive(page: Page) {
       await app.tap('Call');
     },
 
+    /** The emulator keeps running a vanished page's listeners, which would slow every later write. */
+    async putAway() {
+      await app.setOffline(false);
+      await page.evaluate(() => services.account.signOut());
+      await page.context().close();
+    },
+
     setOffline: (offline: boolean) => page.context().setOffline(offline),
     setHandset: (changes) => page.evaluate((state) => handset.set(state), changes),
     handset: () => page.evaluate(() => handset.get()),
@@ -98,8 +105,8 @@ export type PhoneOptions = BrowserContextOptions & { query?: string; prepare?(pa
 /** A browser context per phone, since SQLite in a browser belongs to one tab. */
 export async function openPhone(browser: Browser, agent?, { query = '', prepare, ...options }: PhoneOptions = {}) {
   const context = await browser.newContext({ viewport: { width: 390, height: 844 }, ...options });
-  await context.addInitScript(`var __name = (fn) => fn; (${installInstruments})()`);
   const app = drive(await context.newPage());
+  await addInstruments(app.page);
   await prepare?.(app.page);
   await app.page.goto(APP_URL + query);
   if (agent) await app.signIn(agent);

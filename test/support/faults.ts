@@ -5,7 +5,7 @@ import { connect, createServer, type Socket } from 'node:net';
 import { HOST, MEDIA_PORTS, PBX_URL, SIP_PORTS, sipDomainOf } from '../../dev/addresses';
 import { findProgram } from '../../dev/launcher/programs';
 import { connectPbx } from '../../scripts/admin/connections';
-import { changeAddress, requireOwnNetwork } from './stack';
+import { joinNetwork, leaveNetwork, requireOwnNetwork } from './stack';
 
 export const reconfigurePbx = (workspaceId: string, changes: object) =>
   connectPbx(workspaceId, { url: PBX_URL, domain: sipDomainOf(workspaceId), credentials: 'hmac', ...changes });
@@ -53,16 +53,12 @@ export async function withoutMedia(during: () => Promise<unknown>, percent = 100
   }
 }
 
-/** Changes the address and reports it to netinfo, as a phone's system does and a desktop browser does not. */
-export async function leaveNetwork(page, subnet: number) {
-  changeAddress(subnet);
-  await page.evaluate(
-    (type) => {
-      Object.defineProperty(navigator.connection, 'type', { value: type, configurable: true });
-      navigator.connection.dispatchEvent(new Event('change'));
-    },
-    subnet % 2 ? 'wifi' : 'cellular',
-  );
+/** Loses the network and, once the browser has noticed, joins another. Resolves to when the new address came. */
+export async function changeNetwork(page, subnet: number): Promise<number> {
+  leaveNetwork();
+  await page.waitForFunction(() => !navigator.onLine);
+  joinNetwork(subnet);
+  return Date.now();
 }
 
 /** A STUN server that never answers, and Kamailio's, which does. */

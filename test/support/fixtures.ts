@@ -36,7 +36,7 @@ export const test = base.extend<Fixtures>({
       if (agent) await app.signIn(agent);
       return app;
     });
-    await Promise.all(phones.map(({ page }) => page.context().close()));
+    await Promise.all(phones.map((app) => app.putAway()));
     expect(crashes).toEqual([]);
   },
 

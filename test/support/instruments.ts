@@ -1,5 +1,5 @@
 /** Runs in the page before the app. It notes what the app opens, and keeps the microphone's steady tone intact. */
-export function installInstruments() {
+function install() {
   const microphones = [];
   const open = navigator.mediaDevices?.getUserMedia.bind(navigator.mediaDevices);
   if (open) {
@@ -33,4 +33,10 @@ export function installInstruments() {
     pitchHeard: () =>
       Math.max(0, ...[...document.querySelectorAll('audio')].map(({ srcObject }) => pitchOf(srcObject))),
   };
+}
+
+export async function addInstruments(page) {
+  // tsx wraps named functions in this helper, also those that are sent to the page.
+  await page.addInitScript('window.__name = (fn) => fn');
+  await page.addInitScript(install);
 }

@@ -54,7 +54,7 @@ function install() {
   }).observe({ type: 'resource' });
 }
 
-export const countReads = (page: Page) => page.addInitScript(`var __name = (fn) => fn; (${install})()`);
+export const countReads = (page: Page) => page.addInitScript(install);
 
 /** How many documents were read since the last time this was asked. */
 export const takeReads = (page: Page): Promise<number> =>

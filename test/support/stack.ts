@@ -18,9 +18,8 @@ function ip(...commands: string[]) {
   execFileSync(findProgram('ip'), ['-batch', '-'], { input: commands.join('\n') });
 }
 
-/** Moves the phone to another address, as leaving Wi-Fi would. */
-export const changeAddress = (subnet: number) =>
-  ip('address flush dev wifi', `address add 10.77.${subnet}.2/24 dev wifi`);
+export const leaveNetwork = () => ip('link set wifi down', 'address flush dev wifi');
+export const joinNetwork = (subnet: number) => ip(`address add 10.77.${subnet}.2/24 dev wifi`, 'link set wifi up');
 
 async function rerunInOwnNetwork(): Promise<number> {
   const options = process.getuid() === 0 ? ['--net'] : ['--map-root-user', '--net'];
@@ -49,8 +48,13 @@ export function withStack(
     if (!process.env[OWN_NETWORK]) return rerunInOwnNetwork();
 
     // A browser counts itself offline with loopback alone. Both ends of this link are in the namespace.
-    ip('link set lo up', 'link add wifi type veth peer name router', 'link set wifi up', 'link set router up');
-    changeAddress(0);
+    ip(
+      'link set lo up',
+      'link add wifi type veth peer name router',
+      'link set wifi addrgenmode none',
+      'link set router addrgenmode none up',
+    );
+    joinNetwork(0);
     const [pbx] = await Promise.all([startPbx(), startEmulators(config?.()), exportApp()]);
     await Promise.all([serveExport(), startPanelServer()]);
     return main(pbx);

@@ -12,7 +12,7 @@ import { CALL_ID, fakeLeg, fakeMicrophones, offer, settle } from '../fakes/calli
 jest.mock('../../src/api/agents', () => ({ sendHeartbeat: jest.fn(async () => {}) }));
 jest.useFakeTimers();
 
-async function start() {
+function start() {
   const world = {
     legs: [],
     records: [],
@@ -30,7 +30,7 @@ async function start() {
   });
   const context = {
     remote: { agentId: 'maya', workspaceId: 'acme' },
-    local: { documents: { get: async () => undefined, set: async () => {} } },
+    local: { documents: { get() {}, set() {} } },
     network: { online: createStore(true), onRenewed: createEmitter().listen },
     agent: createStore({ chosenStatus: 'away' }),
     clock: { fromPhoneTime: (time: number) => time },
@@ -41,8 +41,8 @@ async function start() {
     onCall.set(calls.some(isEngaged));
   });
   phone.onEnded((call) => world.ended.push(call));
-  await keepCallRecords(context, phone, (record) => world.records.push(record));
-  return Object.assign(world, { phone, newLeg, presence: await startPresence(context, onCall) });
+  keepCallRecords(context, phone, (record) => world.records.push(record));
+  return Object.assign(world, { phone, newLeg, presence: startPresence(context, onCall) });
 }
 
 const END_REASONS = ['peerHungUp', 'unanswered', 'answeredElsewhere', 'busy', 'dropped', 'unreachable'];
@@ -56,7 +56,7 @@ const events = fc.array(
 test('in any order of events, every call ends once with one record, frees the microphone and restores the status', () =>
   fc.assert(
     fc.asyncProperty(events, async (script) => {
-      const world = await start();
+      const world = start();
       const { phone, legs } = world;
       const invited = new Set();
 
@@ -114,7 +114,7 @@ test('in any order of events, every call ends once with one record, frees the mi
   ));
 
 test('with timers frozen for a minute, durations and the ring deadline are still right', async () => {
-  const { phone, newLeg, legs, records } = await start();
+  const { phone, newLeg, legs, records } = start();
   phone.receiveInvite(offer(), newLeg());
   jest.setSystemTime(Date.now() + 60_000);
   phone.answer(CALL_ID);
@@ -128,7 +128,7 @@ test('with timers frozen for a minute, durations and the ring deadline are still
 });
 
 test('a queue may offer a missed call again, under the same record', async () => {
-  const { phone, newLeg, records } = await start();
+  const { phone, newLeg, records } = start();
   for (const reason of ['unanswered', 'peerHungUp']) {
     const leg = newLeg();
     phone.receiveInvite(offer({ queue: true }), leg);

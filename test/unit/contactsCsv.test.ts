@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { parse } from 'csv-parse/sync';
 import { toCsv } from '../../scripts/admin/contacts/export';
 import { planImport } from '../../scripts/admin/contacts/rows';
+import { oneLine } from '../../src/domain/fields';
 
 const plan = (text: string | Buffer, existing = []) => planImport(Buffer.from(text), 'US', existing);
 const ZOE = {
@@ -61,7 +62,7 @@ test('an export holds no formula, imports again unchanged, and adds nothing to i
     .string({ unit: fc.constantFrom(...'=+-@\'",; a1é\n\t'), maxLength: 8 })
     .map((raw) => `${raw}z`.trim());
   fc.assert(
-    fc.property(text, text, fc.subarray(['+14155550132', '+15550101', '68849']), (name, notes, phones) => {
+    fc.property(text.map(oneLine), text, fc.subarray(['+14155550132', '+15550101', '68849']), (name, notes, phones) => {
       const contact = {
         name,
         notes,

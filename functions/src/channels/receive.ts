@@ -9,12 +9,15 @@ import { activeMembers } from '../../../src/domain/workspace';
 import { findOrAddSender } from '../contacts/lookUp';
 import { conversationRefFor, newConversation } from '../conversations/create';
 import { idFor, messagesOf, parse, untilUncontested } from '../database';
+import { remembered } from '../remembered';
 import { readTeam, readWorkspace } from '../workspace';
 import { inboundContent, tidy } from './inboundContent';
 
+const recentWorkspace = remembered(readWorkspace);
+
 /** Stores a customer's message exactly once, creating or reopening its conversation in the same write. */
 export async function receiveMessage(workspaceId: string, inbound: InboundMessage) {
-  const [workspace, team] = await Promise.all([readWorkspace(workspaceId), readTeam(workspaceId)]);
+  const workspace = await recentWorkspace(workspaceId);
   const handle = { channel: inbound.channel, address: inbound.from.address.toWellFormed() };
   const conversationRef = conversationRefFor(workspace, handle);
   const messageRef = messagesOf(conversationRef.id).doc(idFor(inbound.id));
@@ -26,7 +29,7 @@ export async function receiveMessage(workspaceId: string, inbound: InboundMessag
   const receivedAt = FieldValue.serverTimestamp();
   const summary = { lastMessageAt: sentAt, lastPreview: previewOf(content), lastDirection: 'in' };
   const latestInbound = { lastInboundAt: sentAt, address: handle.address };
-  const everyone = activeMembers(team).map(({ id }) => id);
+  const everyone = async () => activeMembers(await readTeam(workspaceId)).map(({ id }) => id);
 
   await untilUncontested(async () => {
     const db = getFirestore();
@@ -56,12 +59,13 @@ export async function receiveMessage(workspaceId: string, inbound: InboundMessag
         lastReceivedAt: receivedAt,
         waitingSince: sentAt,
         inboundCount: 1,
-        unreadBy: Object.fromEntries(everyone.map((id) => [id, 1])),
+        unreadBy: Object.fromEntries((await everyone()).map((id) => [id, 1])),
       });
     } else {
       const conversation = parse(conversationSchema, existing);
-      const place = placeWhileWaiting(conversation, team);
-      const readers = place.assigneeId ? [place.assigneeId] : everyone;
+      const { state, assigneeId } =
+        conversation.state === 'closed' ? placeWhileWaiting(conversation, await readTeam(workspaceId)) : conversation;
+      const readers = assigneeId ? [assigneeId] : await everyone();
       const counts = {
         ...(sentAt.getTime() >= conversation.lastMessageAt && summary),
         ...(sentAt.getTime() >= (conversation.lastInboundAt ?? 0) && latestInbound),
@@ -73,7 +77,7 @@ export async function receiveMessage(workspaceId: string, inbound: InboundMessag
       // the message trigger puts the conversation right.
       if (conversation.waitingSince !== null && conversation.state !== 'closed') batch.update(conversationRef, counts);
       else {
-        const startOfWait = { ...counts, ...place, waitingSince: sentAt };
+        const startOfWait = { ...counts, state, assigneeId, waitingSince: sentAt };
         batch.update(conversationRef, startOfWait, { lastUpdateTime: existing.updateTime });
       }
     }

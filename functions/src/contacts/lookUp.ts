@@ -1,6 +1,6 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { contactSchema, type Contact } from '../../../src/domain/contact';
-import { clip } from '../../../src/domain/fields';
+import { clip, oneLine } from '../../../src/domain/fields';
 import { handleKey, phoneKey, phoneOfHandle, type Handle } from '../../../src/domain/handle';
 import { MAX_NAME_LENGTH } from '../../../src/domain/limits';
 import type { Workspace } from '../../../src/domain/workspace';
@@ -33,7 +33,7 @@ export async function findOrAddSender(batch: WriteBatch, workspace: Workspace, h
   if (known) return known;
   const phone = phoneOfHandle(handle, workspace.defaultCountry);
   const draft = {
-    name: name ?? clip(handle.address, MAX_NAME_LENGTH),
+    name: oneLine(name ?? '') || clip(handle.address, MAX_NAME_LENGTH),
     phones: phone ? [phone] : [],
     email: handle.channel === 'email' ? handle.address.toLowerCase() : null,
     notes: null,

@@ -28,6 +28,7 @@ export function newConversation(workspace: Workspace, handle: Handle, contact: C
     ...contactLink(handle.address, contact),
     state: 'unassigned',
     assigneeId: null,
+    createdAt: new Date(),
     lastMessageAt: new Date(),
     lastPreview: '',
     inboundCount: 0,

@@ -32,7 +32,12 @@ function readHandle(text: string): Handle {
   return handle;
 }
 
-function readContact({ cells, hasExtraCells }: TableRow, form: ReturnType<typeof contactForm>, country: CountryCode) {
+function readContact(
+  { cells, hasExtraCells, isOneCell }: TableRow,
+  form: ReturnType<typeof contactForm>,
+  country: CountryCode,
+) {
+  if (isOneCell) throw new Refusal('it is a line of text without columns');
   if (hasExtraCells) throw new Refusal('it has more cells than the header. A comma or semicolon may need quotes.');
   const nameParts = [...cells('first'), ...cells('middle'), ...cells('last')];
   // A Name column beside a Surname column is the first name.

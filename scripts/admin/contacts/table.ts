@@ -52,7 +52,12 @@ function decode(bytes: Uint8Array): string {
 }
 
 /** `number` is the row's number in a spreadsheet. */
-export type TableRow = { number: number; hasExtraCells: boolean; cells(kind: ColumnKind): string[] };
+export type TableRow = {
+  number: number;
+  hasExtraCells: boolean;
+  isOneCell: boolean;
+  cells(kind: ColumnKind): string[];
+};
 
 export function readTable(bytes: Uint8Array): TableRow[] {
   const text = decode(bytes).replace(/\r+\n?/g, '\n');
@@ -63,6 +68,7 @@ export function readTable(bytes: Uint8Array): TableRow[] {
     if (position <= index || !cells.some(Boolean) || (repeatsHeader && cells.length === kinds.length)) return [];
     return {
       number: position + 1,
+      isOneCell: cells.length === 1,
       hasExtraCells: cells.slice(kinds.length).some(Boolean),
       cells: (kind) => cells.filter((cell, column) => cell && kinds[column] === kind),
     };

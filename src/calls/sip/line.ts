@@ -1,4 +1,4 @@
-import { UA, WebSocketInterface } from 'jssip';
+import { UA } from 'jssip';
 import type { RTCSessionEvent } from 'jssip/lib/UA';
 import type { CountryCode } from 'libphonenumber-js';
 import type { SipCredentials } from '../../domain/callables';
@@ -7,6 +7,7 @@ import { Refusal } from '../../domain/refusal';
 import { createEmitter, createStore, type Observable } from '../../lib/store';
 import type { CallMedia } from '../../native/device';
 import type { Leg, Offer } from '../leg';
+import { CountingSocket } from './countingSocket';
 import { readOffer, sipTarget } from './headers';
 import { SipLeg, sessionOptions, type LegLine } from './sipLeg';
 
@@ -15,24 +16,6 @@ export type LineState = 'connecting' | 'ready' | 'unreachable' | 'refused' | 'no
 /** Short, because each renewal also keeps the NAT open and finds a dead socket. */
 const REGISTRATION_SECONDS = 120;
 const WAKE_PATIENCE = 1.5 * SECOND;
-
-/** jssip reports only the first of a run of registrations, so the socket itself tells whether the PBX answers. */
-class CountingSocket extends WebSocketInterface {
-  messagesHeard = 0;
-  private counter?: (message: unknown) => void;
-
-  override connect() {
-    // jssip sets its handlers just before it connects.
-    const deliver = this.ondata;
-    if (deliver !== this.counter) {
-      this.ondata = this.counter = (message) => {
-        this.messagesHeard++;
-        deliver(message);
-      };
-    }
-    super.connect();
-  }
-}
 
 type Dependencies = {
   /** Rejects with a Refusal when the workspace has no PBX. */
@@ -65,9 +48,11 @@ export function openLine({ fetchCredentials, instanceId, country, play }: Depend
     if (isStopped) return;
     // A phone that slept through its renewal has stale credentials.
     if (Date.now() >= renewAt) void renew();
-    client?.socket.disconnect();
-    client?.socket.ondisconnect(false);
-    client?.socket.connect();
+    if (!client) return;
+    client.socket.disconnect();
+    client.socket.ondisconnect(false);
+    state.set('connecting');
+    client.socket.connect();
   }
 
   const forLegs: LegLine = {
@@ -179,4 +164,3 @@ export function openLine({ fetchCredentials, instanceId, country, play }: Depend
     },
   };
 }
-export type Line = ReturnType<typeof openLine>;

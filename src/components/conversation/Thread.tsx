@@ -1,9 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
-import type { Conversation } from '../../domain/conversation';
 import type { ThreadItem } from '../../domain/thread';
-import { useThread } from '../../hooks/useThread';
+import { useThread, type ThreadOf } from '../../hooks/useThread';
 import { space } from '../../theme';
 import { ArrowDownIcon, Column, IconButton, MessageSquareIcon } from '../../ui';
 import { ListState } from '../ListState';
@@ -28,8 +27,8 @@ const keyOf = ({ key }: ThreadItem) => key;
 const typeOf = (item: ThreadItem) =>
   item.type === 'message' ? `${item.message.direction} ${item.message.kind}` : item.type;
 
-export function Thread({ conversation }: { conversation: Conversation }) {
-  const { items, status, loadOlder, retry } = useThread(conversation);
+export const Thread = memo(function Thread(props: ThreadOf) {
+  const { items, status, loadOlder, retry } = useThread(props);
   const list = useRef<FlashListRef<ThreadItem>>(null);
   const [isScrolledUp, setScrolledUp] = useState(false);
   const toLatest = () => list.current?.scrollToEnd({ animated: false });
@@ -80,9 +79,9 @@ export function Thread({ conversation }: { conversation: Conversation }) {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: space.sm },
+  content: { paddingBottom: space.sm },
   toLatest: { bottom: space.sm, position: 'absolute', right: space.md },
 });
