@@ -22,7 +22,10 @@ export async function openAgentDatabase(agentId: string, migrations = MIGRATIONS
   return {
     all,
     run: (sql: string, values: SQLiteBindValue[] = []): Promise<unknown> => inTurn(() => db.runAsync(sql, values)),
-    close: () => inTurn(() => db.closeAsync()),
+    /** For what the agent wrote, which must not wait behind a backlog of cached data while the app could be killed. */
+    runFirst: (sql: string, values: SQLiteBindValue[]): Promise<unknown> =>
+      lanes('work', () => db.runAsync(sql, values)),
+    close: () => lanes('work', () => inTurn(() => db.closeAsync())),
 
     /** For a query that selects a `json` column. */
     async json<T>(sql: string, ...values: SQLiteBindValue[]): Promise<T[]> {

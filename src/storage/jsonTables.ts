@@ -20,11 +20,11 @@ export function workTable<Row extends { id: string }>(db: Database, table: 'draf
     all: () => db.json<Row>(`SELECT json FROM ${table} ORDER BY rowid`),
     get: async (id: string) => (await db.json<Row>(`SELECT json FROM ${table} WHERE id = ?`, id))[0],
     put: (row: Row) =>
-      db.run(`INSERT INTO ${table} VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json`, [
+      db.runFirst(`INSERT INTO ${table} VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json`, [
         row.id,
         JSON.stringify(row),
       ]),
-    remove: (id: string) => db.run(`DELETE FROM ${table} WHERE id = ?`, [id]),
+    remove: (id: string) => db.runFirst(`DELETE FROM ${table} WHERE id = ?`, [id]),
   };
 }
 export type WorkTable<Row extends { id: string }> = ReturnType<typeof workTable<Row>>;

@@ -48,7 +48,7 @@ test('a dead STUN server holds up neither the INVITE nor the 200, and a PBX may 
 }) => {
   await reconfigurePbx(company.id, { stun: await oneDeadStunServer() });
   const app = await lineOf(company.maya);
-  // Gathering would take 40 s, which is twice as long as any of these steps waits.
+  // Gathering would take 40 s, which is longer than any of these steps waits.
   await app.dial(LENA.address);
   await customer.picksUp();
   await customer.talksWith(app);

@@ -1,5 +1,6 @@
-import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
 import { APP_URL } from '../../dev/addresses';
+import { eventually, expect } from './expect';
 import { addInstruments } from './instruments';
 
 /** One agent's phone, worked as the agent would work it. */
@@ -88,7 +89,7 @@ export function drive(page: Page) {
     setHandset: (changes) => page.evaluate((state) => handset.set(state), changes),
     handset: () => page.evaluate(() => handset.get()),
     instrument: (name: string) => page.evaluate((reading) => instruments[reading](), name),
-    hears: (pitch: number) => expect.poll(() => app.instrument('pitchHeard'), { intervals: [50] }).toBe(pitch),
+    hears: (pitch: number) => eventually(() => app.instrument('pitchHeard')).toBe(pitch),
     sql: (query: string) => page.evaluate((sql) => services.account.get().session.local.db.all(sql), query),
   };
 
@@ -122,7 +123,7 @@ export async function inARace(apps: App[], act: (app: App, index: number) => Pro
   const hold = (route) => (held.push(route) > apps.length ? route.continue() : undefined);
   for (const { page } of apps) await page.route(/documents:commit/, hold);
   await Promise.all(apps.map(act));
-  await expect.poll(() => held.length).toBe(apps.length);
+  await eventually(() => held.length).toBe(apps.length);
   await Promise.all(held.map((route) => route.continue()));
 }
 

@@ -1,9 +1,9 @@
-import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { CUSTOMER_PITCH, startCustomerPhone, type PhoneEvent } from '../../dev/customer/phone';
 import { AGENT_PITCH } from '../../dev/launcher/browser';
 import type { App } from './app';
 import { LENA } from './company';
+import { eventually } from './expect';
 import { tapCustomersLine } from './wiretap';
 
 export { AGENT_PITCH, CUSTOMER_PITCH };
@@ -23,7 +23,7 @@ export async function startCustomer(workspaceId: string) {
     /** Waits for the next event of a type, and uses it up. */
     async next(type: string) {
       const find = () => events.findIndex((event) => event.type === type);
-      await expect.poll(find, { message: type, intervals: [20], timeout: 20_000 }).not.toBe(-1);
+      await eventually(find, type).not.toBe(-1);
       return events.splice(find(), 1)[0];
     },
 
@@ -35,7 +35,7 @@ export async function startCustomer(workspaceId: string) {
     /** Judges only sound that arrives from now on. */
     async hears(pitch: number) {
       line.forget();
-      await expect.poll(line.pitch, { intervals: [50], timeout: 20_000 }).toBe(pitch);
+      await eventually(line.pitch).toBe(pitch);
     },
 
     stop: () => Promise.all([line.stop(), phone.stop()]),

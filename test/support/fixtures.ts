@@ -1,7 +1,8 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base } from '@playwright/test';
 import { openPhone, type App, type PhoneOptions } from './app';
 import { createCompany, type Company } from './company';
 import { startCustomer, type Customer } from './customer';
+import { eventually, expect } from './expect';
 
 type Fixtures = {
   company: Company;
@@ -48,6 +49,4 @@ export const test = base.extend<Fixtures>({
     }),
 });
 
-/** Polls until the value matches. */
-export const eventually = (read: () => unknown) => expect.poll(read, { intervals: [50, 100, 200], timeout: 30_000 });
-export { expect };
+export { eventually, expect };

@@ -1,10 +1,10 @@
-import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { addSampleData } from '../../dev/seed/seed';
 import { sine, wavFile } from '../../scripts/tone';
 import type { App } from './app';
 import type { Company } from './company';
 import type { Customer } from './customer';
+import { expect } from './expect';
 
 const AMARA = '+14155550132';
 const LONG_NAME = { name: 'Maximiliane von Hohenzollern-Sigmaringen 🚲🎉', address: '+4915112345678' };
