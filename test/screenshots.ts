@@ -32,7 +32,7 @@ withStack(async () => {
         await stillness(app);
         await app.page.screenshot({ path: `build/screens/${colorScheme}-${width}/${name}.png` });
       });
-      await Promise.all([app.page.context().close(), customer.stop()]);
+      await Promise.all([app.putAway(), customer.stop()]);
     }
   }
   for (const [name, source] of Object.entries(IN_README))

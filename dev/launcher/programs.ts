@@ -1,10 +1,11 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { delimiter, join, relative } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { orAfter } from '../../src/lib/async';
 import { HOST } from '../addresses';
 
 export const ROOT = join(__dirname, '../..');
@@ -52,6 +53,12 @@ async function accepts(port: number): Promise<boolean> {
   return opened;
 }
 
+function familyOf(pid: number | string): string[] {
+  const children = spawnSync('pgrep', ['-P', String(pid)], { encoding: 'utf8' }).stdout.match(/\d+/g) ?? [];
+  return [String(pid), ...children.flatMap(familyOf)];
+}
+
+const GRACE = 4000;
 const running = new Set<{ stop(): Promise<void> }>();
 let isStopping = false;
 
@@ -72,7 +79,6 @@ export function startProgram(name: string, args: string[], env: Record<string, s
   const exited = once(child, 'exit').then(([code]) => code as number | null);
   const isAlive = () => child.exitCode === null && child.signalCode === null;
   const failure = (what: string) => new Error(`${name} ${what}. See ${relative(ROOT, log)}.`);
-  const signal = (kind: NodeJS.Signals) => void (isAlive() && child.pid && process.kill(-child.pid, kind));
 
   const program = {
     pid: child.pid,
@@ -97,10 +103,13 @@ export function startProgram(name: string, args: string[], env: Record<string, s
 
     async stop(how: NodeJS.Signals = 'SIGTERM') {
       running.delete(program);
-      signal(how);
-      const force = setTimeout(() => signal('SIGKILL'), 20_000);
+      if (!isAlive() || !child.pid) return;
+      // The Firestore emulator leaves the process group, and would outlive a CLI that had to be killed.
+      const family = familyOf(child.pid);
+      child.kill(how);
+      await orAfter(GRACE, null, exited);
+      spawnSync('kill', ['-KILL', ...family]);
       await exited;
-      clearTimeout(force);
     },
   };
   running.add(program);

@@ -31,7 +31,10 @@ jest.mock('expo-secure-store', () => {
   return {
     items,
     getItemAsync: async (key) => items.get(checked(key)) ?? null,
-    setItemAsync: async (key, value) => items.set(checked(key), value),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'readable when locked',
+    // This phone is locked, so an item saved any other way cannot be read.
+    setItemAsync: async (key, value, { keychainAccessible }) =>
+      keychainAccessible === 'readable when locked' && items.set(checked(key), value),
     deleteItemAsync: async (key) => items.delete(checked(key)),
   };
 });
@@ -50,6 +53,10 @@ test('the real entry point takes a call from ring to hang-up with no screen moun
     jest.requireActual('../../index');
     const { account } = startServices.mock.results[0].value;
     await account.signIn({ ...company.maya, workspace: company.id });
+    expect([...jest.requireMock('expo-secure-store').items.keys()]).toEqual([
+      expect.stringContaining('authUser'),
+      'holder',
+    ]);
     await until(() => expect(BackgroundService.start).toHaveBeenCalledTimes(1));
 
     await customer.call(company.id, LENA.address, '101');

@@ -59,7 +59,7 @@ export async function tour(app: App, company: Company, customer: Customer, stopA
   await customer.calls('101', AMARA);
   await at('incoming-call', app.dialog('Incoming call').getByText('Amara Okafor'));
   await app.tap('Accept');
-  await at('active-call', app.page.getByRole('timer'));
+  await at('active-call', app.page.getByRole('timer').filter({ hasNotText: '0:00' }));
   await sheet('transfer', 'Transfer', 'Transfer to');
   await sheet('keypad', 'Keypad', 'Active call', 'Minimise call');
   await app.tab('Contacts').click();
