@@ -22,7 +22,7 @@ export const leaveNetwork = () => ip('link set wifi down', 'address flush dev wi
 export const joinNetwork = (subnet: number) => ip(`address add 10.77.${subnet}.2/24 dev wifi`, 'link set wifi up');
 
 async function rerunInOwnNetwork(): Promise<number> {
-  const options = process.getuid() === 0 ? ['--net'] : ['--map-root-user', '--net'];
+  const options = process.getuid() === 0 ? ['--net'] : ['--map-current-user', '--keep-caps', '--net'];
   const trial = spawnSync('unshare', [...options, 'true'], { encoding: 'utf8' });
   if (trial.status !== 0) throw new Error(`This needs a network namespace, which the system refused: ${trial.stderr}`);
 
