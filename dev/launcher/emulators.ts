@@ -1,3 +1,4 @@
+import { getApps } from 'firebase-admin/app';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { connectProject, NO_CLOUD } from '../../scripts/admin/project';
 import { functionUrl, PORTS, PROJECT } from '../addresses';
@@ -30,6 +31,6 @@ export async function startEmulators(config = 'firebase.json') {
   });
   await firebase.listening(...EMULATOR_PORTS);
   await Promise.race([functionsLoaded(), firebase.crashed()]);
-  connectProject(PROJECT);
+  if (getApps().length === 0) connectProject(PROJECT);
   return firebase;
 }

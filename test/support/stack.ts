@@ -9,6 +9,8 @@ import { startPanelServer } from '../../dev/server/panelServer';
 
 const OWN_NETWORK = 'HAILWELL_OWN_NETWORK';
 
+type Servers = { pbx: Awaited<ReturnType<typeof startPbx>>; emulators: Awaited<ReturnType<typeof startEmulators>> };
+
 export function requireOwnNetwork() {
   if (!process.env[OWN_NETWORK]) throw new Error('Run this through "npm test", which gives it a network of its own');
 }
@@ -38,10 +40,7 @@ async function rerunInOwnNetwork(): Promise<number> {
  * Runs `main` against the emulators, the PBX and an exported build of the app, all in a network namespace of their
  * own. Nothing can leave the machine from there, and `npm run dev` can keep its ports meanwhile.
  */
-export function withStack(
-  main: (pbx: Awaited<ReturnType<typeof startPbx>>) => Promise<number | void>,
-  config?: () => string,
-) {
+export function withStack(main: (servers: Servers) => Promise<number | void>, config?: () => string) {
   runCommand(async () => {
     requirePrograms('firebase', 'java', ...SIP_PROGRAMS, 'sipp', 'unshare', 'ip', 'nft', 'tcpdump');
     browserOptions();
@@ -55,8 +54,8 @@ export function withStack(
       'link set router addrgenmode none up',
     );
     joinNetwork(0);
-    const [pbx] = await Promise.all([startPbx(), startEmulators(config?.()), exportApp()]);
+    const [pbx, emulators] = await Promise.all([startPbx(), startEmulators(config?.()), exportApp()]);
     await Promise.all([serveExport(), startPanelServer()]);
-    return main(pbx);
+    return main({ pbx, emulators });
   });
 }
