@@ -118,6 +118,8 @@ export async function startSession(foundation: Foundation, identity: Identity, o
   const alerts = startAlertCentre(context, { live, sources, phone, readMarks, preferences, chosenStatus });
   const backgroundDelivery = startBackgroundDelivery(context, hasCalls);
   writes.replay();
+  // The first screen is then drawn once, with its rows. Drawing it empty first would hold up the query.
+  await live.copiesLoaded();
 
   const parts = { calls, alerts, backgroundDelivery, live, preferences, presence, writes };
   return {

@@ -45,10 +45,12 @@ export function createLiveData(queries: QueryClient, online: Observable<boolean>
       if (value !== undefined && !isCurrent && !isClosed) publish({ value });
     }
 
-    bestEffort(showCopy());
+    const firstCopy = showCopy();
+    bestEffort(firstCopy);
     let listener = source.feed(onValue, onError);
     return {
       users: 0,
+      firstCopy,
       showCopy,
       onConfirmed: confirmed.listen,
       more: () => listener.more?.(),
@@ -82,6 +84,7 @@ export function createLiveData(queries: QueryClient, online: Observable<boolean>
         if (--entry.users === 0) entry.close();
       };
     },
+    copiesLoaded: () => Promise.allSettled([...entries.values()].map(({ firstCopy }) => firstCopy)),
     more: (key: string) => entries.get(key)?.more(),
     retry: (key: string) => entries.get(key)?.restart(),
     stop() {
