@@ -12,14 +12,14 @@ import {
 import { agentSchema, preferencesSchema, type Agent, type Preferences } from '../domain/agent';
 import { instant } from '../domain/fields';
 import type { Remote } from './backend';
-import { documentFeed, pagedFeed, parse } from './feed';
+import { documentFeed, pagedFeed, parse, parseOrNull } from './feed';
 import { inWorkspace } from './scope';
 import { readNow } from './workspaces';
 
 const LARGEST_TEAM = 500;
 
 const own = ({ db, agentId }: Remote, ...path: string[]) => doc(db, 'agents', agentId, ...path);
-const agentOrNull = (snapshot: DocumentSnapshot) => (snapshot.exists() ? parse(agentSchema, snapshot) : null);
+const agentOrNull = (snapshot: DocumentSnapshot) => parseOrNull(agentSchema, snapshot);
 
 export const findAgent = async (db: Firestore, uid: string) => agentOrNull(await readNow(db, `agents/${uid}`));
 

@@ -12,11 +12,11 @@ import { phoneKey } from '../domain/handle';
 import { Refusal } from '../domain/refusal';
 import type { Remote } from './backend';
 import { isDenied } from './errors';
-import { documentFeed, pagedFeed, parse, readRows } from './feed';
+import { documentFeed, pagedFeed, parseOrNull, readRows } from './feed';
 import { inWorkspace } from './scope';
 import { searchRows } from './search';
 
-const contactOrNull = (snapshot: DocumentSnapshot) => (snapshot.exists() ? parse(contactSchema, snapshot) : null);
+const contactOrNull = (snapshot: DocumentSnapshot) => parseOrNull(contactSchema, snapshot);
 const byName = (remote: Remote) => inWorkspace(remote, 'contacts', orderBy('sortName'));
 
 export const contactsFeed = (remote: Remote) => pagedFeed(byName(remote), contactSchema);

@@ -16,7 +16,7 @@ import { authoredMessage } from '../domain/message';
 import type { Team } from '../domain/workspace';
 import type { Remote } from './backend';
 import { isDenied } from './errors';
-import { documentFeed, pagedFeed, parse, readRows } from './feed';
+import { documentFeed, pagedFeed, parse, parseOrNull, readRows } from './feed';
 import { inWorkspace } from './scope';
 import { searchRows } from './search';
 
@@ -40,14 +40,12 @@ export const contactConversationsFeed = (remote: Remote, scope: FilterScope, con
   pagedFeed(query(inScope(remote, scope), where('contactId', '==', contactId)), conversationSchema);
 
 export const conversationFeed = ({ db }: Remote, id: string) =>
-  documentFeed(doc(db, 'conversations', id), (snapshot) =>
-    snapshot.exists() ? parse(conversationSchema, snapshot) : null,
-  );
+  documentFeed(doc(db, 'conversations', id), (snapshot) => parseOrNull(conversationSchema, snapshot));
 
 /** Null when the agent may no longer read it. */
 export function readConversation({ db }: Remote, id: string) {
   return getDocFromServer(doc(db, 'conversations', id)).then(
-    (snapshot) => (snapshot.exists() ? parse(conversationSchema, snapshot) : null),
+    (snapshot) => parseOrNull(conversationSchema, snapshot),
     (error) => (isDenied(error) ? null : Promise.reject(error)),
   );
 }

@@ -27,6 +27,10 @@ export function parse<T>(schema: z.ZodType<T>, snapshot: DocumentSnapshot): T {
   return schema.parse({ ...snapshot.data({ serverTimestamps: 'previous' }), id: snapshot.id });
 }
 
+export function parseOrNull<T>(schema: z.ZodType<T>, snapshot: DocumentSnapshot): T | null {
+  return snapshot.exists() ? parse(schema, snapshot) : null;
+}
+
 export async function readRows<T>(source: Query, schema: z.ZodType<T>, count: number): Promise<T[]> {
   const { docs } = await getDocsFromServer(query(source, limit(count)));
   return docs.map((snapshot) => parse(schema, snapshot));

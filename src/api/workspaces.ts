@@ -1,7 +1,7 @@
 import { doc, runTransaction, type Firestore } from 'firebase/firestore';
 import { teamSchema, workspaceCode, workspaceSchema } from '../domain/workspace';
 import type { Remote } from './backend';
-import { documentFeed, parse } from './feed';
+import { documentFeed, parse, parseOrNull } from './feed';
 
 /** One request that fails at once when the server cannot be reached, where `getDoc` would wait for its stream. */
 export function readNow(db: Firestore, path: string) {
@@ -10,8 +10,7 @@ export function readNow(db: Firestore, path: string) {
 
 export async function findWorkspace(db: Firestore, code: string) {
   if (!workspaceCode.safeParse(code).success) return null;
-  const snapshot = await readNow(db, `workspaces/${code}`);
-  return snapshot.exists() ? parse(workspaceSchema, snapshot) : null;
+  return parseOrNull(workspaceSchema, await readNow(db, `workspaces/${code}`));
 }
 
 export const workspaceFeed = ({ db, workspaceId }: Remote) =>
