@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { dirname, join } from 'node:path';
-import { createLanes } from '../../src/lib/async';
+import { createLane } from '../../src/lib/async';
 import { createEmitter } from '../../src/lib/store';
 import { CUSTOMER_MEDIA_PORTS, HOST, SIP_PORTS, sipDomainOf } from '../addresses';
 import { buildFolder, findProgram, startProgram } from '../launcher/programs';
@@ -58,9 +58,9 @@ export async function startCustomerPhone() {
     }
   });
 
-  const lanes = createLanes();
+  const inTurn = createLane();
   const command = (name: string, params = '') =>
-    lanes('control', () => {
+    inTurn(() => {
       const json = JSON.stringify({ command: name, params });
       socket.write(`${json.length}:${json},`);
       return once(socket, 'response');

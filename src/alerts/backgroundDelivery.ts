@@ -1,5 +1,5 @@
 import { savePushToken } from '../api/agents';
-import { bestEffort, createLanes } from '../lib/async';
+import { bestEffort, createLane } from '../lib/async';
 import { createStore, stopAll, type Observable } from '../lib/store';
 import type { SessionContext } from '../sync/context';
 
@@ -9,7 +9,7 @@ export type BackgroundDelivery = 'push' | 'keepAlive' | 'none';
 export function startBackgroundDelivery({ remote, device, network }: SessionContext, hasCalls: Observable<boolean>) {
   const { pushGateway, keepAlive } = device;
   const { get, listen, set } = createStore<BackgroundDelivery>('none');
-  const inOrder = createLanes();
+  const inOrder = createLane();
   let isRegistered = false;
   let isAwake = false;
   let isStopped = false;
@@ -26,7 +26,7 @@ export function startBackgroundDelivery({ remote, device, network }: SessionCont
       set(isRegistered ? 'push' : isAwake ? 'keepAlive' : 'none');
     }
   }
-  const adjust = () => bestEffort(inOrder('keepAlive', adjustKeepAlive));
+  const adjust = () => bestEffort(inOrder(adjustKeepAlive));
 
   async function register() {
     if (!pushGateway || isRegistered) return;

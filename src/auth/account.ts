@@ -2,7 +2,7 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { removePushToken, sendHeartbeat } from '../api/agents';
 import { SECOND } from '../domain/limits';
 import type { SignInDetails } from '../domain/signInForm';
-import { createLanes, orAfter } from '../lib/async';
+import { createLane, orAfter } from '../lib/async';
 import { createStore, when } from '../lib/store';
 import { deleteAgentDatabase, dropCachedData } from '../storage/database';
 import { checkCredentials, NoConnection, requestPasswordReset } from './credentials';
@@ -26,8 +26,7 @@ const FAREWELL_TIMEOUT = 3 * SECOND;
 export function createAccount(foundation: Foundation) {
   const { backend, device, network, queries } = foundation;
   const { get, listen, set } = createStore<AccountState>({ phase: 'changing' });
-  const lanes = createLanes();
-  const inTurn = (step: () => Promise<void>) => lanes('account', step);
+  const inTurn = createLane();
   const orBreak = (step: () => Promise<void>) => inTurn(step).catch(() => set({ phase: 'broken' }));
 
   const readHolder = async () => JSON.parse((await device.keychain.getItem(HOLDER)) ?? 'null') as Holder | null;

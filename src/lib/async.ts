@@ -22,3 +22,9 @@ export function createLanes() {
     return result;
   };
 }
+
+/** Runs every task after the one before. */
+export function createLane() {
+  const lanes = createLanes();
+  return <T>(task: () => Promise<T>) => lanes('', task);
+}

@@ -1,17 +1,17 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { Refusal } from '../domain/refusal';
-import { bestEffort, createLanes } from '../lib/async';
+import { bestEffort, createLane } from '../lib/async';
 import type { Observable, Stop } from '../lib/store';
 
 /** Lets one player or recorder sound at a time, and none during a call. Only this sets the audio mode. */
 export function createSoundOwner(hasCalls: Observable<boolean>) {
-  const inOrder = createLanes();
+  const inOrder = createLane();
   let holder: { use: 'play' | 'record'; interrupt(): void } | undefined;
   let appliedRecording: boolean | undefined;
 
   // A change of mode under a call would take the audio session from it, so one that is due waits for the hang-up.
   const applyMode = () =>
-    inOrder('mode', async () => {
+    inOrder(async () => {
       const allowsRecording = holder?.use === 'record';
       if (hasCalls.get() || allowsRecording === appliedRecording) return;
       await setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });

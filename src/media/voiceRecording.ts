@@ -1,7 +1,7 @@
 import { AudioQuality, IOSOutputFormat, type AudioRecorder, type RecordingOptions } from 'expo-audio';
 import { MAX_VOICE_SECONDS, MIN_VOICE_SECONDS, SECOND } from '../domain/limits';
 import { levelOf, toBars } from '../domain/waveform';
-import { createLanes } from '../lib/async';
+import { createLane } from '../lib/async';
 import { createStore, type Stop } from '../lib/store';
 import type { SoundOwner } from './soundOwner';
 
@@ -28,9 +28,8 @@ type Recorder = Pick<AudioRecorder, 'prepareToRecordAsync' | 'record' | 'stop' |
 
 export function createVoiceRecording(recorder: Recorder, sound: SoundOwner, discardFile: (uri: string) => void) {
   const { get, listen, set } = createStore(IDLE);
-  const lanes = createLanes();
   // A quick tap releases the button while the recorder is still starting.
-  const inTurn = <T>(step: () => Promise<T>) => lanes('recorder', step);
+  const inTurn = createLane();
   let running: { startedAt: number; meter: ReturnType<typeof setInterval>; release: Stop } | undefined;
   let take: Take | null = null;
 

@@ -1,6 +1,6 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
-import { bestEffort, createLanes } from '../lib/async';
+import { bestEffort, createLane } from '../lib/async';
 import type { LocalNotification, NotificationAction, Notifications } from './device';
 
 const { AndroidImportance, AndroidNotificationVisibility, AndroidAudioUsage } = Expo;
@@ -25,8 +25,8 @@ function toAction({ notification, actionIdentifier }: Expo.NotificationResponse)
 
 export function createNotifications(): Notifications {
   // In order, so that nothing is shown before its channel exists or dismissed before it is shown.
-  const lanes = createLanes();
-  const inTurn = (step: () => Promise<unknown>) => bestEffort(lanes('notifications', step));
+  const lane = createLane();
+  const inTurn = (step: () => Promise<unknown>) => bestEffort(lane(step));
 
   Expo.setNotificationHandler({
     handleNotification: async () => ({

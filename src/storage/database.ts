@@ -1,5 +1,5 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
-import { createLanes } from '../lib/async';
+import { createLane } from '../lib/async';
 import { MIGRATIONS } from './migrations';
 
 const fileOf = (agentId: string) => `agent-${agentId}.db`;
@@ -15,17 +15,16 @@ export async function openAgentDatabase(agentId: string, migrations = MIGRATIONS
   }
 
   // expo-sqlite runs statements on several threads, so a delete could overtake the insert before it.
-  const lanes = createLanes();
-  const inTurn = <T>(statement: () => Promise<T>) => lanes('sql', statement);
+  const inTurn = createLane();
+  const workInTurn = createLane();
   const all = <Row>(sql: string, values: SQLiteBindValue[] = []) => inTurn(() => db.getAllAsync<Row>(sql, values));
 
   return {
     all,
     run: (sql: string, values: SQLiteBindValue[] = []): Promise<unknown> => inTurn(() => db.runAsync(sql, values)),
     /** For what the agent wrote, which must not wait behind a backlog of cached data while the app could be killed. */
-    runFirst: (sql: string, values: SQLiteBindValue[]): Promise<unknown> =>
-      lanes('work', () => db.runAsync(sql, values)),
-    close: () => lanes('work', () => inTurn(() => db.closeAsync())),
+    runFirst: (sql: string, values: SQLiteBindValue[]): Promise<unknown> => workInTurn(() => db.runAsync(sql, values)),
+    close: () => workInTurn(() => inTurn(() => db.closeAsync())),
 
     /** For a query that selects a `json` column. */
     async json<T>(sql: string, ...values: SQLiteBindValue[]): Promise<T[]> {

@@ -6,7 +6,7 @@ import { readLatestMessages } from '../api/messages';
 import { filterScope, type Conversation, type FilterScope } from '../domain/conversation';
 import { HOUR, MINUTE, OFFLINE_CONTACTS, OFFLINE_CONVERSATIONS, SECOND } from '../domain/limits';
 import type { Message } from '../domain/message';
-import { bestEffort, createLanes } from '../lib/async';
+import { bestEffort, createLane } from '../lib/async';
 import { createEmitter } from '../lib/store';
 import type { SessionContext } from './context';
 
@@ -17,7 +17,7 @@ const SETTLE_TIME = SECOND;
 
 /** Keeps the newest conversations, their messages and the contacts on the phone, and nothing the agent has lost. */
 export function startOfflineCopy({ remote, local, device, network, agent }: SessionContext) {
-  const inOrder = createLanes();
+  const inOrder = createLane();
   const threadSeen = createEmitter<Message[]>();
   const stored = new WeakSet<Conversation>();
   const changedLists = new Map<string, { scope: FilterScope; page: Page<Conversation> }>();
@@ -70,7 +70,7 @@ export function startOfflineCopy({ remote, local, device, network, agent }: Sess
       timer = undefined;
       changedLists.forEach(({ scope, page }) => bestEffort(followLeavers(scope, page)));
       changedLists.clear();
-      bestEffort(inOrder('catchUp', catchUp));
+      bestEffort(inOrder(catchUp));
     }, SETTLE_TIME);
   }
 
